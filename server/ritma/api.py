@@ -1,0 +1,53 @@
+"""The HTTP API's routes. `python -m ritma.api` prints their OpenAPI document."""
+
+import json
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from ritma.accounts import link_pages, profile_router, sign_in_router
+from ritma.activity import router as activity
+from ritma.billing import router as billing
+from ritma.catalogue import router as catalogue
+from ritma.core.errors import ErrorBody
+from ritma.health import router as health
+from ritma.history import router as history
+from ritma.media import router as media
+from ritma.plans import router as plans
+from ritma.sync import router as sync
+from ritma.wellbeing import router as wellbeing
+
+ROUTERS = [
+    catalogue.router,
+    sync.router,
+    plans.router,
+    activity.router,
+    wellbeing.router,
+    history.router,
+    media.router,
+    sign_in_router.router,
+    profile_router.router,
+    link_pages.router,
+    billing.router,
+    health.router,
+]
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Ritma API",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+if __name__ == "__main__":
+    print(json.dumps(create_api().openapi(), indent=2))

@@ -1,0 +1,56 @@
+from dataclasses import asdict
+from uuid import UUID
+
+from sqlalchemy import and_, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ritma.billing.models import SubscriptionModel
+from ritma.billing.schemas import ENTITLED_STATUSES, Entitlement
+from ritma.billing.verifier import EntitlementStatus, Store, VerifiedSubscription
+from ritma.core.errors import ConflictError
+
+NO_ENTITLEMENT = Entitlement(
+    status=EntitlementStatus.NONE, term=None, expires_at=None, will_renew=False, store=None
+)
+
+
+async def load_entitlement(database: AsyncSession, user_id: UUID) -> Entitlement:
+    """Derive the entitlement from her best subscription. It lapses at `expires_at` unaided."""
+    is_current = and_(
+        SubscriptionModel.status.in_(ENTITLED_STATUSES), SubscriptionModel.expires_at > func.now()
+    )
+    result = await database.execute(
+        select(SubscriptionModel, is_current)
+        .where(SubscriptionModel.user_id == user_id)
+        .order_by(is_current.desc(), SubscriptionModel.expires_at.desc())
+        .limit(1)
+    )
+    row = result.first()
+    if row is None:
+        return NO_ENTITLEMENT
+    subscription, grants_access = row
+    entitlement = Entitlement.model_validate(subscription)
+    if not grants_access:
+        entitlement.status = EntitlementStatus.EXPIRED
+    return entitlement
+
+
+async def save_subscription(
+    database: AsyncSession, *, user_id: UUID, store: Store, subscription: VerifiedSubscription
+) -> None:
+    values = asdict(subscription)
+    owner_id = await database.scalar(
+        insert(SubscriptionModel)
+        .values(store=store, user_id=user_id, **values)
+        .on_conflict_do_update(
+            index_elements=[SubscriptionModel.store, SubscriptionModel.store_subscription_id],
+            set_=values,
+            where=SubscriptionModel.user_id == user_id,
+        )
+        .returning(SubscriptionModel.user_id)
+    )
+    if owner_id is None:
+        raise ConflictError(
+            "purchase_owned_by_other_account", "That subscription belongs to another Ritma account."
+        )

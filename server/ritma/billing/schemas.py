@@ -1,0 +1,25 @@
+from datetime import datetime
+
+from pydantic import Field
+
+from ritma.billing.verifier import EntitlementStatus, Store, Term
+from ritma.core.schemas import Schema
+
+ENTITLED_STATUSES = (EntitlementStatus.TRIAL, EntitlementStatus.ACTIVE, EntitlementStatus.GRACE)
+
+
+class Entitlement(Schema):
+    status: EntitlementStatus
+    term: Term | None
+    expires_at: datetime | None
+    will_renew: bool
+    store: Store | None
+
+    @property
+    def grants_access(self) -> bool:
+        return self.status in ENTITLED_STATUSES
+
+
+class Purchase(Schema):
+    store: Store
+    receipt: str = Field(min_length=1, max_length=32_000)

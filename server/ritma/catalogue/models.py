@@ -1,0 +1,91 @@
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from ritma.catalogue.enums import Discipline, Level, Place
+from ritma.core.database import Base
+from ritma.core.publishing import PublishableModel
+
+
+class CoachModel(PublishableModel):
+    __tablename__ = "coaches"
+
+    display_name: Mapped[str] = mapped_column(String(80))
+    disciplines: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    bio: Mapped[str] = mapped_column(Text)
+    years_teaching: Mapped[int]
+    image_key: Mapped[str | None] = mapped_column(String(64))
+
+
+class ClassModel(PublishableModel):
+    __tablename__ = "classes"
+    __table_args__ = (
+        CheckConstraint("intensity BETWEEN 1 AND 3", name="intensity"),
+        CheckConstraint(
+            "status = 'draft' OR (duration_min BETWEEN 15 AND 60"
+            " AND video_key IS NOT NULL AND image_key IS NOT NULL)",
+            name="released_class_has_media",
+        ),
+        Index(None, "published_at", "id"),
+        Index(None, "discipline_id", "published_at", "id"),
+        Index(None, "coach_id", "published_at", "id"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
+
+    title: Mapped[str] = mapped_column(String(120))
+    description: Mapped[str] = mapped_column(Text)
+    discipline_id: Mapped[Discipline]
+    coach_id: Mapped[int] = mapped_column(ForeignKey("coaches.id"))
+    duration_min: Mapped[int] = mapped_column(default=0)
+    intensity: Mapped[int]
+    level: Mapped[Level]
+    equipment: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    place: Mapped[Place]
+    # Items are {"title": str, "start_seconds": int}, in ascending order.
+    chapters: Mapped[list[dict[str, str | int]]] = mapped_column(JSONB, default=list)
+    image_key: Mapped[str | None] = mapped_column(String(64))
+    video_key: Mapped[str | None] = mapped_column(String(64))
+    has_stream: Mapped[bool] = mapped_column(default=False)
+    size_mb: Mapped[int] = mapped_column(default=0)
+    # Title, coach name and discipline. Database triggers maintain it.
+    search_text: Mapped[str] = mapped_column(Text, server_default="", deferred=True)
+
+    coach: Mapped[CoachModel] = relationship()
+
+
+class ProgramModel(PublishableModel):
+    __tablename__ = "programs"
+
+    title: Mapped[str] = mapped_column(String(120))
+    description: Mapped[str] = mapped_column(Text)
+    discipline_id: Mapped[Discipline]
+    level: Mapped[Level]
+    place: Mapped[Place]
+    image_key: Mapped[str | None] = mapped_column(String(64))
+
+    sessions: Mapped[list["ProgramSessionModel"]] = relationship(
+        back_populates="program",
+        cascade="all, delete-orphan",
+        order_by="(ProgramSessionModel.week, ProgramSessionModel.order)",
+    )
+
+
+class ProgramSessionModel(Base):
+    __tablename__ = "program_sessions"
+    __table_args__ = (
+        UniqueConstraint("program_id", "week", "order"),
+        CheckConstraint('week BETWEEN 1 AND 12 AND "order" BETWEEN 1 AND 7', name="position"),
+    )
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    program_id: Mapped[int] = mapped_column(ForeignKey("programs.id", ondelete="CASCADE"))
+    week: Mapped[int]
+    order: Mapped[int]
+    class_id: Mapped[int] = mapped_column(ForeignKey("classes.id"), index=True)
+
+    program: Mapped[ProgramModel] = relationship(back_populates="sessions")

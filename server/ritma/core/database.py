@@ -1,0 +1,70 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from sqlalchemy import DateTime, Enum, MetaData, NullPool, create_engine, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+from ritma.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+# A threshold of 0.4 lets "yoag" match "yoga".
+CONNECTION_OPTIONS = "-c timezone=UTC -c pg_trgm.word_similarity_threshold=0.4"
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            create_constraint=True,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+class ExpiringModel(Base):
+    """Base class for rows that the cleanup task deletes after `expires_at`."""
+
+    __abstract__ = True
+
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+def create_api_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": CONNECTION_OPTIONS},
+    )
+
+
+def check_database_or_exit(database_url: str) -> None:
+    """Exit with one line if no connection to `database_url` can be opened."""
+    engine = create_engine(
+        database_url, poolclass=NullPool, connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS}
+    )
+    try:
+        engine.connect().close()
+    except OperationalError as error:
+        address = make_url(database_url).set(drivername="postgresql")
+        cause = str(error.orig).splitlines()[0]
+        raise SystemExit(
+            f"Cannot connect to {address} ({cause}). "
+            "Start PostgreSQL, or set DATABASE_URL in the environment or server/.env."
+        ) from None

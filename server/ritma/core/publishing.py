@@ -1,0 +1,34 @@
+"""The visibility rule for all editorial content."""
+
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import ColumnElement, and_, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ritma.core.database import Base
+
+
+class PublicationStatus(StrEnum):
+    DRAFT = "draft"
+    SCHEDULED = "scheduled"
+    PUBLISHED = "published"
+    RETIRED = "retired"
+
+
+class PublishableModel(Base):
+    __abstract__ = True
+
+    id: Mapped[int] = mapped_column(primary_key=True, sort_order=-1)
+    status: Mapped[PublicationStatus] = mapped_column(default=PublicationStatus.DRAFT)
+    published_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+    @classmethod
+    def is_released(cls) -> ColumnElement[bool]:
+        """Condition for opening by id. It includes retired rows, which plans and logs refer to."""
+        return and_(cls.status != PublicationStatus.DRAFT, cls.published_at <= func.now())
+
+    @classmethod
+    def is_listed(cls) -> ColumnElement[bool]:
+        """Condition for lists, search results and new plans."""
+        return and_(cls.is_released(), cls.status != PublicationStatus.RETIRED)

@@ -1,0 +1,73 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from ritma.accounts.users import lock_user
+from ritma.activity.models import FavouriteModel, PlaybackPositionModel, WorkoutLogModel
+from ritma.activity.service import MAX_FAVOURITES
+from ritma.billing.entitlements import load_entitlement
+from ritma.catalogue.classes import load_class_items
+from ritma.history.service import load_history_totals
+from ritma.plans.service import load_current_plan
+from ritma.sync.schemas import Snapshot
+from ritma.wellbeing.models import HydrationEntryModel, MoodEntryModel
+
+MAX_DAILY_ENTRIES = 90
+MAX_WORKOUT_LOGS = 180
+MAX_PLAYBACK_POSITIONS = 50
+
+
+async def load_latest_rows(
+    database: AsyncSession, user_id: UUID, *, sort_column: InstrumentedAttribute[Any], limit: int
+) -> list[dict[str, Any]]:
+    """Return her `limit` rows with the greatest `sort_column`, from that column's table."""
+    table = sort_column.table
+    rows = await database.execute(
+        select(table).where(table.c.user_id == user_id).order_by(sort_column.desc()).limit(limit)
+    )
+    return [row._asdict() for row in rows]
+
+
+async def load_snapshot(
+    database: AsyncSession, *, base_url: str, user_id: UUID, week_starts_on: int
+) -> Snapshot:
+    # The lock keeps the plan, the logs and the totals consistent with each other.
+    user = await lock_user(database, user_id)
+    plan = await load_current_plan(database, user_id)
+    favourites = await load_latest_rows(
+        database, user_id, sort_column=FavouriteModel.created_at, limit=MAX_FAVOURITES
+    )
+    positions = await load_latest_rows(
+        database,
+        user_id,
+        sort_column=PlaybackPositionModel.updated_at,
+        limit=MAX_PLAYBACK_POSITIONS,
+    )
+    logs = await load_latest_rows(
+        database, user_id, sort_column=WorkoutLogModel.completed_at, limit=MAX_WORKOUT_LOGS
+    )
+    class_ids = {row["class_id"] for row in (*favourites, *positions, *logs)}
+    class_ids.update(session.class_id for session in (plan.sessions if plan else []))
+    return Snapshot.model_validate(
+        {
+            "profile": user,
+            "entitlement": await load_entitlement(database, user_id),
+            "plan": plan,
+            "favourites": favourites,
+            "playback_positions": positions,
+            "workout_logs": logs,
+            "hydration": await load_latest_rows(
+                database, user_id, sort_column=HydrationEntryModel.date, limit=MAX_DAILY_ENTRIES
+            ),
+            "mood": await load_latest_rows(
+                database, user_id, sort_column=MoodEntryModel.date, limit=MAX_DAILY_ENTRIES
+            ),
+            "history": await load_history_totals(
+                database, user_id=user_id, week_starts_on=week_starts_on
+            ),
+            "classes": await load_class_items(database, base_url=base_url, class_ids=class_ids),
+        }
+    )
