@@ -1,0 +1,46 @@
+import asyncio
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from kombu import Connection
+from sqlalchemy import NullPool, create_engine, make_url, text
+
+from dev.seed.runner import seed_database
+from dev.settings import replace_database_name
+from ritma.core.database import check_database_or_exit
+from ritma.settings import Settings
+
+PYPROJECT_PATH = Path(__file__).parent.parent / "pyproject.toml"
+
+
+def create_database(database_url: str, *, drop_existing: bool) -> None:
+    maintenance_url = replace_database_name(database_url, "postgres")
+    check_database_or_exit(maintenance_url)
+    engine = create_engine(maintenance_url, poolclass=NullPool, isolation_level="AUTOCOMMIT")
+    database_name = str(make_url(database_url).database)
+    quoted_name = engine.dialect.identifier_preparer.quote(database_name)
+    with engine.connect() as connection:
+        if drop_existing:
+            connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+        if database_name not in connection.scalars(text("SELECT datname FROM pg_database")).all():
+            connection.execute(
+                text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
+            )
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def create_broker_tables(broker_url: str) -> None:
+    """Create the broker's tables and default queue before two processes can race to do so."""
+    with Connection(broker_url) as connection:
+        connection.SimpleQueue("celery").close()
+
+
+def prepare_database(settings: Settings, *, drop_existing: bool) -> None:
+    create_database(settings.database_url, drop_existing=drop_existing)
+    command.upgrade(create_alembic_config(settings.database_url), "head")
+    create_broker_tables(settings.broker_url)
+    asyncio.run(seed_database(settings))

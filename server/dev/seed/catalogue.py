@@ -1,0 +1,85 @@
+from datetime import UTC, date, datetime, time, timedelta
+from itertools import product
+from pathlib import Path
+
+from sqlalchemy import func, insert, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.seed.classes import build_class_rows
+from dev.seed.content import read_content_file, store_artwork
+from ritma.catalogue.models import ClassModel, CoachModel, ProgramModel, ProgramSessionModel
+from ritma.core.publishing import PublicationStatus
+
+PUBLICATION_INTERVAL = timedelta(hours=10)
+
+
+async def seed_coaches(
+    database: AsyncSession, portrait_keys: dict[str, str], published_at: datetime
+) -> dict[str, int]:
+    """Return the new coaches' ids by display name."""
+    coaches = [
+        CoachModel(
+            image_key=portrait_keys[fields.pop("portrait")],
+            status=PublicationStatus.PUBLISHED,
+            published_at=published_at,
+            **fields,
+        )
+        for fields in read_content_file("coaches.yaml")
+    ]
+    database.add_all(coaches)
+    await database.flush()
+    return {coach.display_name: coach.id for coach in coaches}
+
+
+async def seed_classes(
+    database: AsyncSession, cover_keys: dict[str, str], coach_ids: dict[str, int], newest: datetime
+) -> None:
+    rows = [
+        row
+        | {
+            "coach_id": coach_ids[row["coach_name"]],
+            "image_key": cover_keys[row["cover_name"]],
+            "status": PublicationStatus.PUBLISHED,
+            "published_at": newest - index * PUBLICATION_INTERVAL,
+        }
+        for index, row in enumerate(build_class_rows())
+    ]
+    await database.execute(insert(ClassModel), rows)
+
+
+async def seed_programs(
+    database: AsyncSession, cover_keys: dict[str, str], newest: datetime
+) -> None:
+    for index, fields in enumerate(read_content_file("programs.yaml")):
+        weeks = range(1, fields.pop("weeks") + 1)
+        positions = list(product(weeks, range(1, fields.pop("classes_per_week") + 1)))
+        classes = await database.execute(
+            select(ClassModel.intensity, ClassModel.duration_min, ClassModel.id)
+            .filter_by(**{name: fields[name] for name in ("discipline_id", "level", "place")})
+            .where(ClassModel.duration_min <= 45)
+            .order_by(ClassModel.id)
+            .limit(len(positions))
+        )
+        sessions = [
+            ProgramSessionModel(week=week, order=order, class_id=item.id)
+            for (week, order), item in zip(positions, sorted(classes), strict=True)
+        ]
+        database.add(
+            ProgramModel(
+                image_key=cover_keys[fields.pop("cover")],
+                status=PublicationStatus.PUBLISHED,
+                published_at=newest - timedelta(weeks=index),
+                sessions=sessions,
+                **fields,
+            )
+        )
+
+
+async def seed_catalogue(database: AsyncSession, media_directory: Path, today: date) -> None:
+    if await database.scalar(select(func.count(CoachModel.id))):
+        return
+    newest = datetime.combine(today - timedelta(days=1), time(hour=6), UTC)
+    cover_keys = store_artwork(media_directory, "covers")
+    coach_ids = await seed_coaches(database, store_artwork(media_directory, "coaches"), newest)
+    await seed_classes(database, cover_keys, coach_ids, newest)
+    await seed_programs(database, cover_keys, newest)
