@@ -10,6 +10,40 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "articles",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("topic", sa.String(length=40), nullable=False),
+        sa.Column("author_role", sa.String(length=80), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("image_key", sa.String(length=64), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "scheduled",
+                "published",
+                "retired",
+                name="publicationstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "published_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "status = 'draft' OR image_key IS NOT NULL",
+            name=op.f("ck_articles_released_article_has_image"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+    )
+    op.create_table(
         "coaches",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("display_name", sa.String(length=80), nullable=False),
@@ -48,6 +82,86 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_links_email"), "email_links", ["email"], unique=False)
     op.create_index(op.f("ix_email_links_expires_at"), "email_links", ["expires_at"], unique=False)
+    op.create_table(
+        "ingredients",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("plural_name", sa.String(length=80), nullable=True),
+        sa.Column(
+            "aisle",
+            sa.Enum(
+                "produce",
+                "fishAndMeat",
+                "dairyAndEggs",
+                "chilled",
+                "bakery",
+                "grains",
+                "tinsAndJars",
+                "nutsAndSeeds",
+                "cupboard",
+                "spices",
+                "frozen",
+                "other",
+                name="aisle",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("kcal", sa.Double(), nullable=False),
+        sa.Column("protein_g", sa.Double(), nullable=False),
+        sa.Column("carbs_g", sa.Double(), nullable=False),
+        sa.Column("fat_g", sa.Double(), nullable=False),
+        sa.Column("grams_per_piece", sa.Double(), nullable=True),
+        sa.Column("grams_per_ml", sa.Double(), nullable=True),
+        sa.Column("is_vegetarian", sa.Boolean(), nullable=False),
+        sa.Column("is_vegan", sa.Boolean(), nullable=False),
+        sa.Column("is_gluten_free", sa.Boolean(), nullable=False),
+        sa.Column("is_dairy_free", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "NOT is_vegan OR (is_vegetarian AND is_dairy_free)", name=op.f("ck_ingredients_vegan")
+        ),
+        sa.CheckConstraint(
+            "grams_per_piece > 0 AND grams_per_ml > 0", name=op.f("ck_ingredients_weights")
+        ),
+        sa.CheckConstraint(
+            "kcal BETWEEN 0 AND 900 AND protein_g BETWEEN 0 AND 100 AND carbs_g BETWEEN 0 AND 100 AND fat_g BETWEEN 0 AND 100",
+            name=op.f("ck_ingredients_nutrients"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ingredients")),
+        sa.UniqueConstraint("name", name=op.f("uq_ingredients_name")),
+    )
+    op.create_table(
+        "meal_plans",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "scheduled",
+                "published",
+                "retired",
+                name="publicationstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "published_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "EXTRACT(ISODOW FROM week_start) = 1", name=op.f("ck_meal_plans_week_starts_on_monday")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meal_plans")),
+        sa.UniqueConstraint("week_start", name=op.f("uq_meal_plans_week_start")),
+    )
     op.create_table(
         "programs",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -124,6 +238,56 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_rate_limit_windows_expires_at"), "rate_limit_windows", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "recipes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("servings", sa.Integer(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("steps", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("image_key", sa.String(length=64), nullable=True),
+        sa.Column("kcal", sa.Integer(), nullable=False),
+        sa.Column("protein_g", sa.Integer(), nullable=False),
+        sa.Column("carbs_g", sa.Integer(), nullable=False),
+        sa.Column("fat_g", sa.Integer(), nullable=False),
+        sa.Column("diet_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_text", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "scheduled",
+                "published",
+                "retired",
+                name="publicationstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "published_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "status = 'draft' OR image_key IS NOT NULL",
+            name=op.f("ck_recipes_released_recipe_has_image"),
+        ),
+        sa.CheckConstraint("duration_min BETWEEN 1 AND 1440", name=op.f("ck_recipes_duration_min")),
+        sa.CheckConstraint("servings BETWEEN 1 AND 12", name=op.f("ck_recipes_servings")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipes")),
+    )
+    op.create_index(
+        op.f("ix_recipes_search_text"),
+        "recipes",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "users",
@@ -350,6 +514,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_hydration_entries")),
     )
     op.create_table(
+        "meals",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("meal_plan_id", sa.Integer(), nullable=False),
+        sa.Column("day_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "slot",
+            sa.Enum(
+                "breakfast",
+                "lunch",
+                "snack",
+                "dinner",
+                name="mealslot",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipe_id", sa.Integer(), nullable=False),
+        sa.CheckConstraint("day_index BETWEEN 0 AND 6", name=op.f("ck_meals_day_index")),
+        sa.ForeignKeyConstraint(
+            ["meal_plan_id"],
+            ["meal_plans.id"],
+            name=op.f("fk_meals_meal_plan_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["recipe_id"], ["recipes.id"], name=op.f("fk_meals_recipe_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meals")),
+        sa.UniqueConstraint(
+            "meal_plan_id",
+            "day_index",
+            "slot",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_meals_meal_plan_id_day_index_slot"),
+        ),
+    )
+    op.create_index(op.f("ix_meals_recipe_id"), "meals", ["recipe_id"], unique=False)
+    op.create_table(
         "mood_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -402,6 +605,112 @@ def upgrade() -> None:
         ["user_id"],
         unique=True,
         postgresql_where=sa.text("status <> 'archived'"),
+    )
+    op.create_table(
+        "recipe_ingredients",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("recipe_id", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("ingredient_id", sa.Integer(), nullable=False),
+        sa.Column("qty", sa.Double(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "g",
+                "kg",
+                "ml",
+                "l",
+                "tsp",
+                "tbsp",
+                "cup",
+                "piece",
+                name="unit",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint("qty > 0 AND qty <= 10000", name=op.f("ck_recipe_ingredients_qty")),
+        sa.ForeignKeyConstraint(
+            ["ingredient_id"], ["ingredients.id"], name=op.f("fk_recipe_ingredients_ingredient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipe_id"],
+            ["recipes.id"],
+            name=op.f("fk_recipe_ingredients_recipe_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipe_ingredients")),
+    )
+    op.create_index(
+        op.f("ix_recipe_ingredients_ingredient_id"),
+        "recipe_ingredients",
+        ["ingredient_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_recipe_ingredients_recipe_id"), "recipe_ingredients", ["recipe_id"], unique=False
+    )
+    op.create_table(
+        "shopping_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("meal_plan_id", sa.Integer(), nullable=True),
+        sa.Column("week_start", sa.Date(), nullable=True),
+        sa.Column("recipe_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("ingredient_id", sa.Integer(), nullable=True),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("plural_name", sa.String(length=80), nullable=True),
+        sa.Column("qty", sa.Double(), nullable=True),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "g",
+                "kg",
+                "ml",
+                "l",
+                "tsp",
+                "tbsp",
+                "cup",
+                "piece",
+                name="unit",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "aisle",
+            sa.Enum(
+                "produce",
+                "fishAndMeat",
+                "dairyAndEggs",
+                "chilled",
+                "bakery",
+                "grains",
+                "tinsAndJars",
+                "nutsAndSeeds",
+                "cupboard",
+                "spices",
+                "frozen",
+                "other",
+                name="aisle",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("checked", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(qty IS NULL) = (unit IS NULL)", name=op.f("ck_shopping_items_quantity")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_shopping_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_shopping_items")),
     )
     op.create_table(
         "subscriptions",
@@ -613,6 +922,10 @@ def downgrade() -> None:
     op.drop_table("favourites")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_table("shopping_items")
+    op.drop_index(op.f("ix_recipe_ingredients_recipe_id"), table_name="recipe_ingredients")
+    op.drop_index(op.f("ix_recipe_ingredients_ingredient_id"), table_name="recipe_ingredients")
+    op.drop_table("recipe_ingredients")
     op.drop_index(
         "uq_plans_current_user_id",
         table_name="plans",
@@ -621,6 +934,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_plans_user_id"), table_name="plans")
     op.drop_table("plans")
     op.drop_table("mood_entries")
+    op.drop_index(op.f("ix_meals_recipe_id"), table_name="meals")
+    op.drop_table("meals")
     op.drop_table("hydration_entries")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_expires_at"), table_name="devices")
@@ -636,10 +951,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_classes_coach_id_published_at_id"), table_name="classes")
     op.drop_table("classes")
     op.drop_table("users")
+    op.drop_index(
+        op.f("ix_recipes_search_text"),
+        table_name="recipes",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_table("recipes")
     op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
     op.drop_table("rate_limit_windows")
     op.drop_table("programs")
+    op.drop_table("meal_plans")
+    op.drop_table("ingredients")
     op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
     op.drop_index(op.f("ix_email_links_email"), table_name="email_links")
     op.drop_table("email_links")
     op.drop_table("coaches")
+    op.drop_table("articles")
