@@ -1,11 +1,12 @@
 from datetime import date
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Integer, String
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ritma.accounts.models import UserId
-from ritma.core.database import Base
+from ritma.core.database import Base, ExpiringModel
 from ritma.nutrition.enums import Aisle, Unit
 
 
@@ -30,3 +31,12 @@ class ShoppingItemModel(Base):
     unit: Mapped[Unit | None]
     aisle: Mapped[Aisle]
     checked: Mapped[bool] = mapped_column(default=False)
+
+
+class ShoppingOperationModel(ExpiringModel):
+    """The id of an applied write. A retry must not undo another device's later change."""
+
+    __tablename__ = "shopping_operations"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)

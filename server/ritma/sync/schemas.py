@@ -5,6 +5,7 @@ from ritma.catalogue.schemas import ClassItem
 from ritma.core.schemas import Schema
 from ritma.history.schemas import HistoryTotals
 from ritma.plans.schemas import Plan
+from ritma.shopping.schemas import ShoppingItem
 from ritma.wellbeing.schemas import HydrationEntry, MoodEntry
 
 
@@ -19,5 +20,6 @@ class Snapshot(Schema):
     workout_logs: list[WorkoutLog]
     hydration: list[HydrationEntry]
     mood: list[MoodEntry]
+    shopping_items: list[ShoppingItem]
     history: HistoryTotals
     classes: list[ClassItem]

@@ -12,6 +12,8 @@ from ritma.billing.entitlements import load_entitlement
 from ritma.catalogue.classes import load_class_items
 from ritma.history.service import load_history_totals
 from ritma.plans.service import load_current_plan
+from ritma.shopping.models import ShoppingItemModel
+from ritma.shopping.schemas import MAX_SHOPPING_ITEMS
 from ritma.sync.schemas import Snapshot
 from ritma.wellbeing.models import HydrationEntryModel, MoodEntryModel
 
@@ -64,6 +66,9 @@ async def load_snapshot(
             ),
             "mood": await load_latest_rows(
                 database, user_id, sort_column=MoodEntryModel.date, limit=MAX_DAILY_ENTRIES
+            ),
+            "shopping_items": await load_latest_rows(
+                database, user_id, sort_column=ShoppingItemModel.id, limit=MAX_SHOPPING_ITEMS
             ),
             "history": await load_history_totals(
                 database, user_id=user_id, week_starts_on=week_starts_on
