@@ -713,6 +713,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_shopping_items")),
     )
     op.create_table(
+        "shopping_operations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_shopping_operations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_shopping_operations")),
+    )
+    op.create_index(
+        op.f("ix_shopping_operations_expires_at"),
+        "shopping_operations",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "subscriptions",
         sa.Column(
             "store",
@@ -922,6 +941,8 @@ def downgrade() -> None:
     op.drop_table("favourites")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_shopping_operations_expires_at"), table_name="shopping_operations")
+    op.drop_table("shopping_operations")
     op.drop_table("shopping_items")
     op.drop_index(op.f("ix_recipe_ingredients_recipe_id"), table_name="recipe_ingredients")
     op.drop_index(op.f("ix_recipe_ingredients_ingredient_id"), table_name="recipe_ingredients")
