@@ -74,6 +74,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_coaches")),
     )
     op.create_table(
+        "editors",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_editors")),
+        sa.UniqueConstraint("email", name=op.f("uq_editors_email")),
+    )
+    op.create_table(
         "email_links",
         sa.Column("token_hash", sa.String(length=64), nullable=False),
         sa.Column("email", sa.String(length=320), nullable=False),
@@ -230,16 +238,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_programs")),
     )
     op.create_table(
-        "rate_limit_windows",
-        sa.Column("key_hash", sa.String(length=64), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_windows")),
-    )
-    op.create_index(
-        op.f("ix_rate_limit_windows_expires_at"), "rate_limit_windows", ["expires_at"], unique=False
-    )
-    op.create_table(
         "recipes",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("title", sa.String(length=120), nullable=False),
@@ -288,6 +286,15 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "sign_in_nonces",
+        sa.Column("nonce_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("nonce_hash", name=op.f("pk_sign_in_nonces")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_nonces_expires_at"), "sign_in_nonces", ["expires_at"], unique=False
     )
     op.create_table(
         "users",
@@ -356,6 +363,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "video_deletions",
+        sa.Column("video_key", sa.String(length=64), nullable=False),
+        sa.Column("delete_after", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("video_key", name=op.f("pk_video_deletions")),
     )
     op.create_table(
         "classes",
@@ -500,6 +513,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_devices_expires_at"), "devices", ["expires_at"], unique=False)
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
+        "editor_sessions",
+        sa.Column("token_hash", sa.String(length=64), nullable=False),
+        sa.Column("editor_id", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"],
+            ["editors.id"],
+            name=op.f("fk_editor_sessions_editor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_editor_sessions")),
+    )
+    op.create_index(
+        op.f("ix_editor_sessions_editor_id"), "editor_sessions", ["editor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_editor_sessions_expires_at"), "editor_sessions", ["expires_at"], unique=False
+    )
+    op.create_table(
         "hydration_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -513,6 +545,29 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_hydration_entries")),
     )
+    op.create_table(
+        "identities",
+        sa.Column(
+            "provider",
+            sa.Enum(
+                "apple",
+                "google",
+                name="provider",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("apple_refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_identities")),
+    )
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
         "meals",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -605,6 +660,26 @@ def upgrade() -> None:
         ["user_id"],
         unique=True,
         postgresql_where=sa.text("status <> 'archived'"),
+    )
+    op.create_table(
+        "rate_limit_windows",
+        sa.Column("key_hash", sa.String(length=64), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_rate_limit_windows_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_windows_expires_at"), "rate_limit_windows", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_rate_limit_windows_user_id"), "rate_limit_windows", ["user_id"], unique=False
     )
     op.create_table(
         "recipe_ingredients",
@@ -746,7 +821,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("store_subscription_id", sa.Text(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -777,12 +852,41 @@ def upgrade() -> None:
         ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("store", "store_subscription_id", name=op.f("pk_subscriptions")),
     )
     op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
+        "tv_pairings",
+        sa.Column("code", sa.String(length=6), nullable=False),
+        sa.Column("secret_hash", sa.String(length=64), nullable=False),
+        sa.Column("tv_device_id", sa.String(length=100), nullable=False),
+        sa.Column("device_name", sa.String(length=80), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tv_pairings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_tv_pairings")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_tv_pairings_secret_hash")),
+    )
+    op.create_index(op.f("ix_tv_pairings_expires_at"), "tv_pairings", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_tv_pairings_tv_device_id"), "tv_pairings", ["tv_device_id"], unique=False
+    )
+    op.create_index(op.f("ix_tv_pairings_user_id"), "tv_pairings", ["user_id"], unique=False)
     op.create_table(
         "favourites",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -899,6 +1003,33 @@ def upgrade() -> None:
         op.f("ix_program_sessions_class_id"), "program_sessions", ["class_id"], unique=False
     )
     op.create_table(
+        "video_uploads",
+        sa.Column("class_id", sa.Integer(), nullable=False),
+        sa.Column("video_key", sa.String(length=64), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "processing",
+                "failed",
+                name="uploadstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["classes.id"], name=op.f("fk_video_uploads_class_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("class_id", name=op.f("pk_video_uploads")),
+        sa.UniqueConstraint("video_key", name=op.f("uq_video_uploads_video_key")),
+    )
+    op.create_table(
         "workout_logs",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -931,6 +1062,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_workout_logs_user_id_completed_at_id"), table_name="workout_logs")
     op.drop_index(op.f("ix_workout_logs_class_id"), table_name="workout_logs")
     op.drop_table("workout_logs")
+    op.drop_table("video_uploads")
     op.drop_index(op.f("ix_program_sessions_class_id"), table_name="program_sessions")
     op.drop_table("program_sessions")
     op.drop_index(op.f("ix_playback_positions_class_id"), table_name="playback_positions")
@@ -939,6 +1071,10 @@ def downgrade() -> None:
     op.drop_table("planned_sessions")
     op.drop_index(op.f("ix_favourites_class_id"), table_name="favourites")
     op.drop_table("favourites")
+    op.drop_index(op.f("ix_tv_pairings_user_id"), table_name="tv_pairings")
+    op.drop_index(op.f("ix_tv_pairings_tv_device_id"), table_name="tv_pairings")
+    op.drop_index(op.f("ix_tv_pairings_expires_at"), table_name="tv_pairings")
+    op.drop_table("tv_pairings")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_shopping_operations_expires_at"), table_name="shopping_operations")
@@ -947,6 +1083,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_recipe_ingredients_recipe_id"), table_name="recipe_ingredients")
     op.drop_index(op.f("ix_recipe_ingredients_ingredient_id"), table_name="recipe_ingredients")
     op.drop_table("recipe_ingredients")
+    op.drop_index(op.f("ix_rate_limit_windows_user_id"), table_name="rate_limit_windows")
+    op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
+    op.drop_table("rate_limit_windows")
     op.drop_index(
         "uq_plans_current_user_id",
         table_name="plans",
@@ -957,7 +1096,12 @@ def downgrade() -> None:
     op.drop_table("mood_entries")
     op.drop_index(op.f("ix_meals_recipe_id"), table_name="meals")
     op.drop_table("meals")
+    op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
+    op.drop_table("identities")
     op.drop_table("hydration_entries")
+    op.drop_index(op.f("ix_editor_sessions_expires_at"), table_name="editor_sessions")
+    op.drop_index(op.f("ix_editor_sessions_editor_id"), table_name="editor_sessions")
+    op.drop_table("editor_sessions")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_expires_at"), table_name="devices")
     op.drop_table("devices")
@@ -971,7 +1115,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_classes_discipline_id_published_at_id"), table_name="classes")
     op.drop_index(op.f("ix_classes_coach_id_published_at_id"), table_name="classes")
     op.drop_table("classes")
+    op.drop_table("video_deletions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_nonces_expires_at"), table_name="sign_in_nonces")
+    op.drop_table("sign_in_nonces")
     op.drop_index(
         op.f("ix_recipes_search_text"),
         table_name="recipes",
@@ -979,13 +1126,12 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_table("recipes")
-    op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
-    op.drop_table("rate_limit_windows")
     op.drop_table("programs")
     op.drop_table("meal_plans")
     op.drop_table("ingredients")
     op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
     op.drop_index(op.f("ix_email_links_email"), table_name="email_links")
     op.drop_table("email_links")
+    op.drop_table("editors")
     op.drop_table("coaches")
     op.drop_table("articles")
