@@ -2,11 +2,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev import mailbox, sign_in
+from dev.fake_identity import FakeIdentityVerifier
 from dev.fake_store import FakePurchaseVerifier
 from dev.sample_videos import SampleVideoStorage
 from dev.settings import DevSettings
 from ritma.app import create_app
 from ritma.billing.verifier import Store
+from ritma.identity.verifier import Provider
 from ritma.jobs.celery_app import create_celery_app
 from ritma.jobs.queue import CeleryJobQueue
 from ritma.services import Services
@@ -19,7 +21,10 @@ def create_dev_services(settings: Settings) -> Services:
     return Services(
         job_queue=CeleryJobQueue(create_celery_app(settings)),
         video_storage=SampleVideoStorage(settings.media_directory),
+        identity_verifiers=dict.fromkeys(Provider, FakeIdentityVerifier()),
+        apple_token_client=None,
         purchase_verifiers=dict.fromkeys(Store, FakePurchaseVerifier()),
+        notification_verifiers={},
         resolve_base_url=lambda connection: f"http://{connection.url.netloc}",
     )
 

@@ -4,11 +4,11 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ritma.billing.entitlements import save_subscription
+from ritma.billing.errors import InvalidReceiptError
 from ritma.billing.models import SubscriptionModel
+from ritma.billing.subscriptions import claim_subscription
 from ritma.billing.verifier import (
     EntitlementStatus,
-    InvalidReceiptError,
     Store,
     Term,
     VerifiedSubscription,
@@ -26,12 +26,16 @@ def create_fake_subscription(
     user_id: UUID, status: EntitlementStatus, term: Term
 ) -> VerifiedSubscription:
     remaining_days = DAYS_BY_STATUS.get(status, DAYS_BY_TERM[term])
+    now = datetime.now(UTC)
     return VerifiedSubscription(
         store_subscription_id=f"fake-{user_id}",
         status=status,
         term=term,
-        expires_at=datetime.now(UTC) + timedelta(days=remaining_days),
+        expires_at=now + timedelta(days=remaining_days),
         will_renew=status is not EntitlementStatus.EXPIRED,
+        purchased_at=now,
+        reported_at=now,
+        purchaser_id=user_id,
     )
 
 
@@ -52,6 +56,6 @@ async def set_entitlement_status(
     await database.execute(delete(SubscriptionModel).where(SubscriptionModel.user_id == user_id))
     if status is not EntitlementStatus.NONE:
         subscription = create_fake_subscription(user_id, status, Term.QUARTERLY)
-        await save_subscription(
+        await claim_subscription(
             database, user_id=user_id, store=Store.APPLE, subscription=subscription
         )

@@ -2,8 +2,12 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from starlette.requests import HTTPConnection
 
+from ritma.accounts.models import DeviceKind
 from ritma.accounts.sessions import Principal, SessionExpiredError, authenticate_token
+from ritma.core.errors import ForbiddenError
 from ritma.dependencies import AppSettings, Database
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -18,3 +22,34 @@ async def require_session(
 
 
 CurrentPrincipal = Annotated[Principal, Depends(require_session)]
+
+
+async def require_mobile_session(principal: CurrentPrincipal) -> Principal:
+    if principal.device_kind is not DeviceKind.MOBILE:
+        raise ForbiddenError(
+            "mobile_device_required", "Use Ritma on your phone or tablet for this."
+        )
+    return principal
+
+
+MobilePrincipal = Annotated[Principal, Depends(require_mobile_session)]
+
+
+async def get_session_factory(connection: HTTPConnection) -> async_sessionmaker[AsyncSession]:
+    session_factory: async_sessionmaker[AsyncSession] = connection.app.state.session_factory
+    return session_factory
+
+
+# For routes that wait on the network, and so open short transactions instead of using `Database`.
+SessionFactory = Annotated[async_sessionmaker[AsyncSession], Depends(get_session_factory)]
+
+
+async def require_detached_session(
+    credentials: Credentials, session_factory: SessionFactory, settings: AppSettings
+) -> Principal:
+    """Like `require_session`, but release the database connection before the route runs."""
+    async with session_factory() as database:
+        return await require_session(credentials, database, settings)
+
+
+DetachedPrincipal = Annotated[Principal, Depends(require_detached_session)]

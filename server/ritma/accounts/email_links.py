@@ -9,10 +9,14 @@ from ritma.accounts.translations import SIGN_IN_TEXT
 from ritma.core.errors import BadRequestError
 from ritma.core.templates import render_template
 from ritma.core.tokens import generate_secret_token, hash_token
-from ritma.rate_limits.service import consume_attempt
+from ritma.rate_limits.service import consume_attempt, delete_attempts
 from ritma.settings import Settings
 
 LINK_LIFETIME_MINUTES = 15
+
+
+def get_address_limit_key(email: str) -> str:
+    return f"email-link:address:{email}"
 
 
 async def create_link_token(
@@ -20,7 +24,7 @@ async def create_link_token(
 ) -> str:
     for key, max_attempts in (
         (f"email-link:ip:{client_address}", settings.email_links_per_ip_per_hour),
-        (f"email-link:address:{email}", settings.email_links_per_address_per_hour),
+        (get_address_limit_key(email), settings.email_links_per_address_per_hour),
     ):
         await consume_attempt(
             database, key=key, max_attempts=max_attempts, window=timedelta(hours=1)
@@ -45,6 +49,12 @@ async def consume_link_token(database: AsyncSession, token: str) -> str:
             "link_invalid", "That sign-in link has expired or was already used. Ask for a new one."
         )
     return email
+
+
+async def delete_links(database: AsyncSession, *, email: str) -> None:
+    """Delete the unused links sent to `email`, and the count of its link requests."""
+    await delete_attempts(database, key=get_address_limit_key(email))
+    await database.execute(delete(EmailLinkModel).where(EmailLinkModel.email == email))
 
 
 def render_link_mail(*, link: str, language: Language) -> dict[str, str]:

@@ -10,6 +10,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from ritma.catalogue.enums import Level
 from ritma.core.database import Base, ExpiringModel
 
+MAX_DISPLAY_NAME_LENGTH = 60
+
 # Deleting a user deletes every row that refers to her through this column type.
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
 
@@ -43,7 +45,7 @@ class UserModel(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str | None] = mapped_column(String(320), unique=True)
-    display_name: Mapped[str] = mapped_column(String(60), default="")
+    display_name: Mapped[str] = mapped_column(String(MAX_DISPLAY_NAME_LENGTH), default="")
     goal: Mapped[Goal | None]
     level: Mapped[Level | None]
     disciplines: Mapped[list[str]] = mapped_column(ARRAY(String(32)), default=list)

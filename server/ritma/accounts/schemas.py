@@ -4,14 +4,14 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
-from ritma.accounts.models import Goal, PlacePreference
+from ritma.accounts.models import MAX_DISPLAY_NAME_LENGTH, DeviceKind, Goal, PlacePreference
 from ritma.catalogue.enums import Discipline, Level
 from ritma.core.schemas import CLEAN_TEXT, UNIQUE_ITEMS, Schema, TimeOfDay, Timestamp, TrainingDays
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Language = Literal["en", "es"]
 DeviceName = Annotated[str, Field(max_length=80), CLEAN_TEXT]
-DisplayName = Annotated[str, Field(max_length=60), CLEAN_TEXT]
+DisplayName = Annotated[str, Field(max_length=MAX_DISPLAY_NAME_LENGTH), CLEAN_TEXT]
 
 
 class EmailLinkRequest(Schema):
@@ -27,6 +27,19 @@ class EmailLinkVerification(Schema):
 class SessionToken(Schema):
     token: str
     user_id: UUID
+
+
+class Device(Schema):
+    id: UUID
+    kind: DeviceKind
+    name: str
+    created_at: datetime
+    last_seen_at: datetime
+    is_current: bool
+
+
+class DeviceList(Schema):
+    items: list[Device]
 
 
 class UserProfile(Schema):

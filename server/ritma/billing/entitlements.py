@@ -1,14 +1,11 @@
-from dataclasses import asdict
 from uuid import UUID
 
 from sqlalchemy import and_, func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.billing.models import SubscriptionModel
 from ritma.billing.schemas import ENTITLED_STATUSES, Entitlement
-from ritma.billing.verifier import EntitlementStatus, Store, VerifiedSubscription
-from ritma.core.errors import ConflictError
+from ritma.billing.verifier import EntitlementStatus
 
 NO_ENTITLEMENT = Entitlement(
     status=EntitlementStatus.NONE, term=None, expires_at=None, will_renew=False, store=None
@@ -34,23 +31,3 @@ async def load_entitlement(database: AsyncSession, user_id: UUID) -> Entitlement
     if not grants_access:
         entitlement.status = EntitlementStatus.EXPIRED
     return entitlement
-
-
-async def save_subscription(
-    database: AsyncSession, *, user_id: UUID, store: Store, subscription: VerifiedSubscription
-) -> None:
-    values = asdict(subscription)
-    owner_id = await database.scalar(
-        insert(SubscriptionModel)
-        .values(store=store, user_id=user_id, **values)
-        .on_conflict_do_update(
-            index_elements=[SubscriptionModel.store, SubscriptionModel.store_subscription_id],
-            set_=values,
-            where=SubscriptionModel.user_id == user_id,
-        )
-        .returning(SubscriptionModel.user_id)
-    )
-    if owner_id is None:
-        raise ConflictError(
-            "purchase_owned_by_other_account", "That subscription belongs to another Ritma account."
-        )

@@ -23,3 +23,15 @@ class Entitlement(Schema):
 class Purchase(Schema):
     store: Store
     receipt: str = Field(min_length=1, max_length=32_000)
+
+
+class AppStoreWebhook(Schema):
+    signed_payload: str = Field(min_length=1)
+
+
+class PubSubMessage(Schema):
+    data: str = Field(min_length=1)
+
+
+class PubSubPush(Schema):
+    message: PubSubMessage

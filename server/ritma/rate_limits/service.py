@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from math import ceil
 
-from sqlalchemy import case
+from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,3 +38,7 @@ async def consume_attempt(
             "Too many attempts. Please wait a little and try again.",
             retry_after_seconds=ceil((expires_at - now).total_seconds()),
         )
+
+
+async def delete_attempts(database: AsyncSession, *, key: str) -> None:
+    await database.execute(delete(RateLimitModel).where(RateLimitModel.key_hash == hash_token(key)))
