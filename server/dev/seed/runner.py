@@ -3,6 +3,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.accounts import seed_test_accounts
 from dev.seed.catalogue import seed_catalogue
 from dev.seed.content import get_local_today
+from dev.seed.editor import seed_test_editor
+from dev.seed.nutrition import seed_nutrition
 from ritma.core.database import create_api_engine
 from ritma.settings import Settings
 
@@ -13,7 +15,9 @@ async def seed_database(settings: Settings) -> None:
     today = get_local_today()
     async with AsyncSession(engine) as database, database.begin():
         await seed_catalogue(database, settings.media_directory, today)
+        await seed_nutrition(database, settings.media_directory, today)
         await seed_test_accounts(database, today)
+        await seed_test_editor(database)
     async with engine.begin() as connection:
         await connection.exec_driver_sql("ANALYZE")
     await engine.dispose()
