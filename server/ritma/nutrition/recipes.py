@@ -41,7 +41,7 @@ def select_summaries(base_url: str) -> Select[*tuple[Any, ...]]:
 
 def build_sort_keys(search_query: str) -> list[ColumnElement[Any]]:
     """Sort title matches first, then every dish before the variations that share its image."""
-    newest_first = [RecipeModel.published_at.desc(), RecipeModel.id.desc()]
+    newest_first = (RecipeModel.published_at.desc(), RecipeModel.id.desc())
     image_rank = func.row_number().over(partition_by=RecipeModel.image_key, order_by=newest_first)
     matches_title = func.unaccent(search_query).bool_op("<%")(func.unaccent(RecipeModel.title))
     return [matches_title.desc(), image_rank, *newest_first]
