@@ -6,7 +6,7 @@ import uvicorn
 
 from dev.database import prepare_database
 from dev.settings import DevSettings
-from ritma.jobs.celery_app import create_celery_app
+from ritma.jobs.celery_app import QUEUE_NAMES, create_celery_app
 
 
 def run_api(settings: DevSettings) -> None:
@@ -24,8 +24,10 @@ def run_api(settings: DevSettings) -> None:
 
 def run_worker(settings: DevSettings) -> None:
     schedule_path = settings.media_directory.parent / f"beat-schedule-{settings.api_port}"
+    # Threads let sign-in mail go out while a video is transcoded.
+    pool_options = ["--pool=threads", "--concurrency=4", f"--queues={','.join(QUEUE_NAMES)}"]
     create_celery_app(settings).worker_main(
-        ["--quiet", "worker", "--beat", f"--schedule={schedule_path}", "--pool=solo"]
+        ["--quiet", "worker", "--beat", f"--schedule={schedule_path}", *pool_options]
     )
 
 

@@ -9,6 +9,7 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from dev.seed.runner import seed_database
 from dev.settings import replace_database_name
 from ritma.core.database import check_database_or_exit
+from ritma.jobs.celery_app import QUEUE_NAMES
 from ritma.settings import Settings
 
 PYPROJECT_PATH = Path(__file__).parent.parent / "pyproject.toml"
@@ -34,9 +35,10 @@ def create_alembic_config(database_url: str) -> Config:
 
 
 def create_broker_tables(broker_url: str) -> None:
-    """Create the broker's tables and default queue before two processes can race to do so."""
+    """Create the broker's tables and queues before two processes can race to do so."""
     with Connection(broker_url) as connection:
-        connection.SimpleQueue("celery").close()
+        for queue_name in QUEUE_NAMES:
+            connection.SimpleQueue(queue_name).close()
 
 
 def prepare_database(settings: Settings, *, drop_existing: bool) -> None:

@@ -1,8 +1,10 @@
 from pathlib import Path
-from typing import Self
+from typing import Literal, Self
 
 from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+REPOSITORY_DIRECTORY = Path(__file__).parents[2]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -40,6 +42,12 @@ class Settings(DatabaseSettings):
     broker_url: str
     media_directory: Path
     database_pool_size: int = Field(default=10, ge=1)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    tv_directory: Path = REPOSITORY_DIRECTORY / "dist" / "tv"
+
+    max_video_upload_mb: int = Field(default=20_000, ge=1)
+    # An internal nginx location that maps to `<media_directory>/videos/`.
+    video_accel_location: str | None = Field(default=None, pattern=r"^/[\w/-]+$")
 
     smtp_host: str
     smtp_port: int = 587

@@ -6,6 +6,11 @@ from ritma.catalogue.enums import Discipline, Level, Place
 from ritma.core.database import Base
 from ritma.core.publishing import PublishableModel
 
+MIN_CLASS_MINUTES = 15
+MAX_CLASS_MINUTES = 60
+MAX_PROGRAM_WEEKS = 12
+MAX_SESSIONS_PER_WEEK = 7
+
 
 class CoachModel(PublishableModel):
     __tablename__ = "coaches"
@@ -16,13 +21,16 @@ class CoachModel(PublishableModel):
     years_teaching: Mapped[int]
     image_key: Mapped[str | None] = mapped_column(String(64))
 
+    def __str__(self) -> str:
+        return self.display_name
+
 
 class ClassModel(PublishableModel):
     __tablename__ = "classes"
     __table_args__ = (
         CheckConstraint("intensity BETWEEN 1 AND 3", name="intensity"),
         CheckConstraint(
-            "status = 'draft' OR (duration_min BETWEEN 15 AND 60"
+            f"status = 'draft' OR (duration_min BETWEEN {MIN_CLASS_MINUTES} AND {MAX_CLASS_MINUTES}"
             " AND video_key IS NOT NULL AND image_key IS NOT NULL)",
             name="released_class_has_media",
         ),
@@ -79,7 +87,11 @@ class ProgramSessionModel(Base):
     __tablename__ = "program_sessions"
     __table_args__ = (
         UniqueConstraint("program_id", "week", "order"),
-        CheckConstraint('week BETWEEN 1 AND 12 AND "order" BETWEEN 1 AND 7', name="position"),
+        CheckConstraint(
+            f"week BETWEEN 1 AND {MAX_PROGRAM_WEEKS}"
+            f' AND "order" BETWEEN 1 AND {MAX_SESSIONS_PER_WEEK}',
+            name="position",
+        ),
     )
 
     id: Mapped[int] = mapped_column(primary_key=True)

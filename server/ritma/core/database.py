@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import DateTime, Enum, MetaData, NullPool, create_engine, make_url
+from sqlalchemy import DateTime, Engine, Enum, MetaData, NullPool, create_engine, make_url
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
@@ -49,18 +49,27 @@ def create_api_engine(settings: Settings) -> AsyncEngine:
         settings.database_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # Replaces the connections that a database restart closed, before a request uses one.
+        pool_pre_ping=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": CONNECTION_OPTIONS},
     )
 
 
+def create_task_engine(database_url: str) -> Engine:
+    """Return a synchronous engine without a pool, which is safe in forked worker processes."""
+    return create_engine(
+        database_url,
+        poolclass=NullPool,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
 def check_database_or_exit(database_url: str) -> None:
     """Exit with one line if no connection to `database_url` can be opened."""
-    engine = create_engine(
-        database_url, poolclass=NullPool, connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS}
-    )
     try:
-        engine.connect().close()
+        create_task_engine(database_url).connect().close()
     except OperationalError as error:
         address = make_url(database_url).set(drivername="postgresql")
         cause = str(error.orig).splitlines()[0]

@@ -1,6 +1,6 @@
 """The visibility rule for all editorial content."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from enum import StrEnum
 
 from sqlalchemy import ColumnElement, and_, func
@@ -22,6 +22,20 @@ class PublishableModel(Base):
     id: Mapped[int] = mapped_column(primary_key=True, sort_order=-1)
     status: Mapped[PublicationStatus] = mapped_column(default=PublicationStatus.DRAFT)
     published_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+    @property
+    def effective_status(self) -> PublicationStatus:
+        """`status`, except that scheduled content is published once its time has come."""
+        is_due = self.status == PublicationStatus.SCHEDULED and self.published_at <= datetime.now(
+            UTC
+        )
+        return PublicationStatus.PUBLISHED if is_due else self.status
+
+    @classmethod
+    def has_effective_status(cls, status: PublicationStatus) -> ColumnElement[bool]:
+        if status == PublicationStatus.PUBLISHED:
+            return cls.is_listed()
+        return and_(cls.status == status, ~cls.is_listed())
 
     @classmethod
     def is_released(cls) -> ColumnElement[bool]:

@@ -1,3 +1,4 @@
+import logging
 from typing import Protocol
 
 from celery import Celery
@@ -5,6 +6,8 @@ from fastapi.concurrency import run_in_threadpool
 from kombu.exceptions import OperationalError
 
 from ritma.core.errors import ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
 
 
 class JobQueue(Protocol):
@@ -18,8 +21,9 @@ class CeleryJobQueue:
     async def enqueue_job(self, task_name: str, **arguments: str | int) -> None:
         try:
             # `kwargsrepr` replaces the arguments, which can hold tokens, in the worker's log.
-            await run_in_threadpool(
+            task = await run_in_threadpool(
                 self.celery.send_task, task_name, kwargs=arguments, kwargsrepr="[redacted]"
             )
         except OperationalError as error:
             raise ServiceUnavailableError from error
+        logger.info("Queued task %s[%s]", task_name, task.id)

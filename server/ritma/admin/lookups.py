@@ -1,0 +1,125 @@
+"""Search-as-you-type selection of coaches, classes, recipes and ingredients."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from typing import Any, Literal
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, and_, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+from wtforms import Field, FieldList, FormField
+
+from ritma.admin.fields import format_choice
+from ritma.catalogue.models import ClassModel, CoachModel
+from ritma.core.publishing import PublicationStatus, PublishableModel
+from ritma.core.schemas import MAX_INTEGER, Schema
+from ritma.core.search import normalize_query
+from ritma.nutrition.models import IngredientModel, RecipeModel
+
+LookupKind = Literal["coaches", "classes", "recipes", "ingredients"]
+Content = PublishableModel | IngredientModel
+
+MAX_OPTIONS = 30
+LOOKUP_SOURCES: dict[LookupKind, tuple[type[Content], SQLColumnExpression[str]]] = {
+    "coaches": (CoachModel, CoachModel.display_name),
+    "classes": (
+        ClassModel,
+        func.concat_ws(
+            " ",
+            ClassModel.search_text,
+            ClassModel.duration_min,
+            "min",
+            ClassModel.level,
+            ClassModel.place,
+        ),
+    ),
+    "recipes": (RecipeModel, RecipeModel.title),
+    "ingredients": (
+        IngredientModel,
+        func.concat_ws(" ", IngredientModel.name, IngredientModel.plural_name),
+    ),
+}
+
+
+class Option(Schema):
+    id: int
+    text: str
+
+
+def parse_id(text: str) -> int | None:
+    is_valid = text.isdecimal() and len(text) <= len(str(MAX_INTEGER)) and int(text) <= MAX_INTEGER
+    return int(text) if is_valid else None
+
+
+class LookupField(Field):
+    """The id of one row of `kind`."""
+
+    def __init__(self, label: str, *, kind: LookupKind, **options: Any) -> None:  # noqa: ANN401 (the options of Field)
+        super().__init__(label, **options)
+        self.kind = kind
+
+    def process_formdata(self, valuelist: list[str]) -> None:
+        self.data = parse_id(valuelist[0]) if valuelist else None
+
+
+def build_match_condition(text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """Require each word of `query` in `text`, ignoring case and accents."""
+    folded_text = func.lower(func.unaccent(text), type_=Text)
+    words = normalize_query(query).split()
+    return and_(true(), *(folded_text.contains(func.unaccent(word, type_=Text)) for word in words))
+
+
+def get_item_name(item: Content) -> str:
+    return str(getattr(item, "title", item))
+
+
+def describe_option(item: Content) -> Option:
+    details = [get_item_name(item)]
+    if isinstance(item, ClassModel):
+        details += [str(item.coach), f"{item.duration_min} min", format_choice(item.level)]
+    if isinstance(item, PublishableModel) and item.effective_status != PublicationStatus.PUBLISHED:
+        details.append(format_choice(item.effective_status))
+    return Option(id=item.id, text=" · ".join(details))
+
+
+def select_options(model: type[Content]) -> Select[Any]:
+    statement = select(model)
+    return statement.options(joinedload(ClassModel.coach)) if model is ClassModel else statement
+
+
+async def search_options(database: AsyncSession, kind: LookupKind, query: str) -> list[Option]:
+    """Return the closest matches that are not retired, or the newest rows for an empty `query`."""
+    model, search_text = LOOKUP_SOURCES[kind]
+    statement = (
+        select_options(model)
+        .where(build_match_condition(search_text, query))
+        .order_by(func.similarity(search_text, normalize_query(query)).desc(), model.id.desc())
+        .limit(MAX_OPTIONS)
+    )
+    if issubclass(model, PublishableModel):
+        statement = statement.where(model.status != PublicationStatus.RETIRED)
+    return [describe_option(item) for item in await database.scalars(statement)]
+
+
+def find_lookup_fields(fields: Iterable[Field]) -> Iterator[LookupField]:
+    for field in fields:
+        if isinstance(field, LookupField):
+            yield field
+        elif isinstance(field, FieldList | FormField):
+            yield from find_lookup_fields(field)
+
+
+async def load_selected_labels(
+    database: AsyncSession, form: Iterable[Field]
+) -> dict[tuple[LookupKind, int], str]:
+    """Return the label of each row that is selected in `form`, by kind and id."""
+    ids_by_kind = defaultdict(set)
+    for field in find_lookup_fields(form):
+        if field.data is not None:
+            ids_by_kind[field.kind].add(field.data)
+    labels = {}
+    for kind, ids in ids_by_kind.items():
+        model, _ = LOOKUP_SOURCES[kind]
+        for item in await database.scalars(select_options(model).where(model.id.in_(ids))):
+            labels[kind, item.id] = describe_option(item).text
+    return labels
