@@ -48,7 +48,7 @@ class IdTokenDecoder:
                 id_token, key, algorithms=["RS256"], issuer=self.issuers, options=DECODE_OPTIONS
             )
             claims = IdTokenClaims.model_validate(payload)
-        except (JOSEError, ValueError):
+        except (JOSEError, RecursionError, ValueError):
             raise InvalidIdTokenError from None
         if claims.aud not in self.audiences:
             raise InvalidIdTokenError

@@ -86,6 +86,12 @@ def test_billing_retry_without_grace_grants_no_access(client, visitor):
     assert get_entitlement(visitor)["status"] == "expired"
 
 
+def test_expiry_notification_ends_access(client, visitor):
+    submit_transaction(visitor)
+    send_notification(client, build_notification("EXPIRED", build_transaction(), status=2))
+    assert get_entitlement(visitor)["status"] == "expired"
+
+
 def test_newly_signed_receipt_does_not_end_the_grace_period(client, visitor):
     send_notification(client, build_renewal_failure(status=4))
     response = submit_transaction(visitor, purchase_day=-31, signedDate=get_epoch_ms(0))

@@ -1,4 +1,5 @@
 import pytest
+from jose.utils import base64url_encode
 
 from tests.billing.support import (
     INTERMEDIATE,
@@ -85,6 +86,11 @@ def test_transaction_for_another_app_or_product_is_refused(visitor, overrides):
 @pytest.mark.parametrize("receipt", ["fake:active:monthly", "a.b.c", "e30.e30.", "\x00"])
 def test_malformed_receipt_is_refused(visitor, receipt):
     assert get_error(submit_receipt(visitor, receipt)) == INVALID_RECEIPT
+
+
+def test_receipt_with_a_deeply_nested_header_is_refused(visitor):
+    header = base64url_encode(b"[" * 20_000).decode()
+    assert get_error(submit_receipt(visitor, f"{header}.e30.")) == INVALID_RECEIPT
 
 
 @pytest.mark.parametrize(("accepts_sandbox", "expected_status"), [(True, 200), (False, 400)])

@@ -45,6 +45,11 @@ def test_malformed_token_is_refused(request_sign_in, provider, id_token):
     assert_token_refused(request_sign_in(provider, {"idToken": id_token}))
 
 
+def test_token_with_a_deeply_nested_header_is_refused(request_sign_in, provider):
+    header = base64url_encode(b"[" * 5000).decode()
+    assert_token_refused(request_sign_in(provider, {"idToken": f"{header}.e30."}))
+
+
 def test_unsigned_token_is_refused(client, build_sign_in_body, provider):
     body = build_sign_in_body(provider)
     header = base64url_encode(json.dumps({"alg": "none", "kid": PROVIDER_KEY.key_id}).encode())

@@ -22,6 +22,7 @@ INTERMEDIATE_EXTENSION_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
 VERIFICATION_ERRORS = (
     InvalidSignature,
     JOSEError,
+    RecursionError,
     TypeError,
     UnsupportedAlgorithm,
     ValueError,

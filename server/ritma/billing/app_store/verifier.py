@@ -15,6 +15,8 @@ from ritma.billing.verifier import TERMS_BY_PRODUCT_ID, EntitlementStatus, Verif
 PRODUCTION = "Production"
 SANDBOX = "Sandbox"
 GRACE_PERIOD_STATUS = 4
+# Expired, in billing retry and revoked.
+UNENTITLED_STATUSES = (2, 3, 5)
 UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 
@@ -63,6 +65,8 @@ class AppStoreVerifier:
                 data.signed_renewal_info, RenewalInfo, self.root_fingerprint
             )
             subscription = apply_renewal_info(subscription, renewal, store_status=data.status)
+        if data.status in UNENTITLED_STATUSES:
+            subscription = replace(subscription, status=EntitlementStatus.EXPIRED)
         return replace(subscription, reported_at=notification.signed_date)
 
     def check_origin(self, payload: Transaction | NotificationData) -> None:
