@@ -23,7 +23,7 @@ PUBLIC_ROUTES = {
     "POST /tv/pair/poll",
 }
 # Static files, the back office with its own sign-in, and the socket that takes a device secret.
-PUBLIC_MOUNTS_AND_SOCKETS = {"/media/images", "/tv", "/admin", "/tv/pair/events"}
+PUBLIC_MOUNTS_AND_SOCKETS = {"/media/images", "/tv", "/admin", "/admin/api", "/tv/pair/events"}
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
@@ -40,3 +40,7 @@ def test_every_route_outside_the_public_list_needs_a_token(client, headers):
 def test_every_mount_and_socket_is_listed(client):
     paths = {route.path for route in iter_route_contexts(client.app.routes) if not route.methods}
     assert paths <= PUBLIC_MOUNTS_AND_SOCKETS
+
+
+def test_member_token_does_not_open_the_back_office(member):
+    assert member.get("/admin/api/session").status_code == 401
