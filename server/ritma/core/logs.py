@@ -25,6 +25,12 @@ class RedactingFormatter(logging.Formatter):
 
     def format(self, record: logging.LogRecord) -> str:
         record.request_id = current_request_id.get()
+        if record.exc_info:
+            # Another formatter can have cached the full text.
+            record.exc_text = None
+            # Celery repeats a failed task's exception in its `exc` argument.
+            if isinstance(record.args, dict):
+                record.args = record.args | {"exc": "[redacted]"}
         return super().format(record)
 
     def formatException(  # noqa: N802 (overrides logging.Formatter)

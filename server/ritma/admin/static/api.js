@@ -17,7 +17,9 @@ function sendRequest(method, path, { body, csrfToken, onProgress, signal } = {})
     if (csrfToken) request.setRequestHeader('X-CSRF-Token', csrfToken);
     request.upload.onprogress = (event) => onProgress?.((100 * event.loaded) / event.total);
     request.onload = () =>
-      request.status < 300 ? resolve(request.response) : reject(new Error(describeFailure(request)));
+      request.status < 300
+        ? resolve(request.response)
+        : reject(new Error(describeFailure(request)));
     request.onerror = () => reject(new Error(NETWORK_ERROR_MESSAGE));
     request.onabort = () => reject(new DOMException('The upload was cancelled.', 'AbortError'));
     signal?.addEventListener('abort', () => request.abort());

@@ -14,7 +14,10 @@ function renumberRows(list) {
 function appendRow(list, template) {
   const previousControl = list.lastElementChild?.querySelector('[data-inherit]');
   addedRowCount += 1;
-  list.insertAdjacentHTML('beforeend', template.innerHTML.replaceAll('-blank-', `-added${addedRowCount}-`));
+  list.insertAdjacentHTML(
+    'beforeend',
+    template.innerHTML.replaceAll('-blank-', `-added${addedRowCount}-`),
+  );
   const row = list.lastElementChild;
   if (previousControl) row.querySelector('[data-inherit]').value = previousControl.value;
   const lookup = row.querySelector('[data-lookup]');

@@ -34,6 +34,9 @@ class PublishableView(ContentView[Item]):
         requirements = self.publication_requirements.items()
         return [message for name, message in requirements if not getattr(item, name)]
 
+    async def get_form_data_for_edit(self, obj: Item) -> FormValues:
+        return await super().get_form_data_for_edit(obj) | {"status": obj.effective_status}
+
     async def save_form(self, request: Request, pk: str | None, values: FormValues) -> Item:
         if image_key := values.pop("new_image_key", None):
             settings = await get_settings(request)
