@@ -5,16 +5,26 @@ import json
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
-from ritma.accounts import link_pages, profile_router, sign_in_router
+from ritma.accounts import (
+    deletion_router,
+    devices_router,
+    link_pages,
+    profile_router,
+    sign_in_router,
+)
 from ritma.activity import router as activity
 from ritma.billing import router as billing
 from ritma.catalogue import router as catalogue
 from ritma.core.errors import ErrorBody
 from ritma.health import router as health
 from ritma.history import router as history
+from ritma.identity import router as identity
 from ritma.media import router as media
+from ritma.nutrition import router as nutrition
 from ritma.plans import router as plans
+from ritma.shopping import router as shopping
 from ritma.sync import router as sync
+from ritma.tv import router as tv
 from ritma.wellbeing import router as wellbeing
 
 ROUTERS = [
@@ -24,10 +34,16 @@ ROUTERS = [
     activity.router,
     wellbeing.router,
     history.router,
+    nutrition.router,
+    shopping.router,
     media.router,
     sign_in_router.router,
     profile_router.router,
+    identity.router,
+    devices_router.router,
+    deletion_router.router,
     link_pages.router,
+    tv.router,
     billing.router,
     health.router,
 ]

@@ -1,0 +1,6 @@
+import { usePreferences } from '@/lib/preferences/preferences-store';
+
+/** Records the acceptance on this device. It moves to the profile once she is signed in. */
+export function recordDisclaimerAcceptance(): void {
+  usePreferences.setState({ disclaimerAcceptedAt: new Date().toISOString() });
+}

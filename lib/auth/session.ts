@@ -1,0 +1,77 @@
+import { create } from 'zustand';
+
+import type { SessionToken } from '@/lib/api/generated';
+import { configureApi } from '@/lib/api/http';
+import type { Services } from '@/lib/services/services';
+import type { TokenStorage } from '@/lib/services/token-storage';
+import { openStorage, type KeyValueStorage } from '@/lib/storage/key-value-storage';
+import { openMemberStore, type MemberStore } from '@/lib/sync/member-store';
+import { createSyncLoop, type SyncLoop } from '@/lib/sync/sync-loop';
+
+export type SessionServices = Pick<Services, 'apiUrl' | 'tokenStorage'>;
+
+export type Account = SessionToken & {
+  /** Storage that only this account reads, and that signing out erases. */
+  storage: KeyValueStorage;
+  memberStore: MemberStore;
+  syncLoop: SyncLoop;
+};
+
+type SessionState = {
+  account: Account | null;
+  /** True if the server, and not the user, ended the previous session. */
+  wasRevoked: boolean;
+};
+
+export const useSession = create<SessionState>(() => ({ account: null, wasRevoked: false }));
+
+let tokenStorage: TokenStorage;
+
+async function openAccount(session: SessionToken): Promise<void> {
+  const storage = openStorage(`account.${session.userId}`);
+  const memberStore = await openMemberStore(storage);
+  const account = { ...session, storage, memberStore, syncLoop: createSyncLoop(memberStore) };
+  useSession.setState({ account, wasRevoked: false });
+}
+
+async function closeAccount({ wasRevoked }: { wasRevoked: boolean }): Promise<void> {
+  const { account } = useSession.getState();
+  account?.syncLoop.stopSync();
+  account?.storage.closeStorage();
+  useSession.setState({ account: null, wasRevoked });
+  await tokenStorage.deleteValue();
+}
+
+async function readStoredSession(): Promise<SessionToken | null> {
+  try {
+    return JSON.parse((await tokenStorage.readValue()) ?? 'null');
+  } catch {
+    // An unreadable keychain entry is replaced at the next sign-in.
+    return null;
+  }
+}
+
+/** Configures the API client and opens the stored session, without using the network. */
+export async function restoreSession(services: SessionServices): Promise<void> {
+  tokenStorage = services.tokenStorage;
+  configureApi({
+    apiUrl: services.apiUrl,
+    getToken: () => useSession.getState().account?.token,
+    // The account's storage is kept, so its next sign-in uploads the outbox.
+    onUnauthorized: () => void closeAccount({ wasRevoked: true }),
+  });
+  const session = await readStoredSession();
+  if (session) await openAccount(session);
+}
+
+export async function startSession(session: SessionToken): Promise<void> {
+  await tokenStorage.writeValue(JSON.stringify(session));
+  await openAccount(session);
+}
+
+/** Forgets the token and erases the account's storage. The caller revokes the token. */
+export async function endSession(): Promise<void> {
+  const { account } = useSession.getState();
+  await closeAccount({ wasRevoked: false });
+  await account?.storage.eraseItems();
+}

@@ -1,0 +1,63 @@
+import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day on the device, as YYYY-MM-DD. Keys sort and compare as strings. */
+export type DateKey = string;
+
+export function toDateKey(date: Date): DateKey {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+export function toTimeOfDay(date: Date): string {
+  return lightFormat(date, 'HH:mm');
+}
+
+/** Returns the instant of `time` ("HH:mm") on `date` in the device's time zone. */
+export function toLocalDate(date: DateKey, time = '12:00'): Date {
+  return parseISO(`${date}T${time}`);
+}
+
+export function getToday(): DateKey {
+  return toDateKey(new Date());
+}
+
+export function addDaysToKey(date: DateKey, dayCount: number): DateKey {
+  return toDateKey(addDays(toLocalDate(date), dayCount));
+}
+
+export function countDaysBetween(start: DateKey, end: DateKey): number {
+  return differenceInCalendarDays(toLocalDate(end), toLocalDate(start));
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: DateKey): number {
+  return toLocalDate(date).getDay();
+}
+
+export function getLatestDate(first: DateKey, ...others: DateKey[]): DateKey {
+  return others.reduce((latest, date) => (date > latest ? date : latest), first);
+}
+
+export function getWeekStart(date: DateKey, weekStartsOn: number): DateKey {
+  return addDaysToKey(date, -((getWeekday(date) - weekStartsOn + daysInWeek) % daysInWeek));
+}
+
+export function listDates(start: DateKey, dayCount: number): DateKey[] {
+  return Array.from({ length: dayCount }, (_, offset) => addDaysToKey(start, offset));
+}
+
+export function listWeekdays(weekStartsOn: number): number[] {
+  return Array.from({ length: daysInWeek }, (_, offset) => (weekStartsOn + offset) % daysInWeek);
+}
+
+/** Returns the whole calendar weeks that cover `start` to `end`, inclusive. */
+export function listCalendarWeeks(start: DateKey, end: DateKey, weekStartsOn: number): DateKey[][] {
+  const firstDate = getWeekStart(start, weekStartsOn);
+  const weekCount = Math.floor(countDaysBetween(firstDate, end) / daysInWeek) + 1;
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    listDates(addDaysToKey(firstDate, weekIndex * daysInWeek), daysInWeek),
+  );
+}

@@ -1,0 +1,25 @@
+import type { Plan, WorkoutLog } from '@/lib/api/generated';
+import { getLatestDate, type DateKey } from '@/lib/dates/date-key';
+import { findPendingSession, listPendingOnDate, upsertSessions } from '@/lib/plan/sessions';
+
+type FinishedClass = { classId: number; startedFromSessionId?: string; today: DateKey };
+
+/** Returns the id of the session that a finished class completes, if there is one. */
+export function findSessionToComplete(plan: Plan, finished: FinishedClass): string | undefined {
+  const { classId, startedFromSessionId, today } = finished;
+  if (startedFromSessionId && findPendingSession(plan, startedFromSessionId)) {
+    return startedFromSessionId;
+  }
+  return listPendingOnDate(plan, today).find((session) => session.classId === classId)?.id;
+}
+
+/** Shows what the server does to the plan when it stores `log`. */
+export function completeSession(plan: Plan, log: WorkoutLog): Plan {
+  const session = plan.sessions.find(({ id }) => id === log.sessionId);
+  if (session?.status !== 'pending' && session?.status !== 'missed') return plan;
+  const scheduledDate =
+    log.date > plan.endDate ? plan.endDate : getLatestDate(log.date, plan.startDate);
+  return upsertSessions(plan, [
+    { ...session, status: 'done', classId: log.classId, scheduledDate },
+  ]);
+}

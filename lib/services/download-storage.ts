@@ -1,0 +1,3 @@
+export type DownloadStorage = {
+  deleteAccountFiles: (userId: string) => Promise<void>;
+};

@@ -1,0 +1,5 @@
+export type OrientationMode = 'portrait' | 'landscape' | 'any';
+
+export type OrientationLock = {
+  setMode: (mode: OrientationMode) => Promise<void>;
+};

@@ -1,0 +1,5 @@
+export type TokenStorage = {
+  readValue: () => Promise<string | null>;
+  writeValue: (value: string) => Promise<void>;
+  deleteValue: () => Promise<void>;
+};

@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+
+export type KeyValueStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  /** Ignores all later writes. */
+  closeStorage: () => void;
+  /** Removes every key of the namespace. */
+  eraseItems: () => Promise<void>;
+};
+
+export const useStorageHealth = create(() => ({
+  /** Keys whose latest write failed, usually because the device is full. */
+  unsavedKeys: [] as string[],
+  hadUnreadableData: false,
+}));
+
+function recordWriteResult(key: string, isSaved: boolean): void {
+  const otherKeys = useStorageHealth.getState().unsavedKeys.filter((other) => other !== key);
+  useStorageHealth.setState({ unsavedKeys: isSaved ? otherKeys : [...otherKeys, key] });
+}
+
+/** Returns AsyncStorage limited to `namespace`. Failed writes go to `useStorageHealth`. */
+export function openStorage(namespace: string): KeyValueStorage {
+  const prefix = `ritma.${namespace}.`;
+  let isClosed = false;
+  return {
+    getItem: (key) => AsyncStorage.getItem(prefix + key),
+    removeItem: (key) => AsyncStorage.removeItem(prefix + key),
+    setItem: async (key, value) => {
+      if (isClosed) return;
+      try {
+        await AsyncStorage.setItem(prefix + key, value);
+        recordWriteResult(key, true);
+      } catch {
+        recordWriteResult(key, false);
+      }
+    },
+    closeStorage: () => {
+      isClosed = true;
+    },
+    eraseItems: async () => {
+      const keys = await AsyncStorage.getAllKeys();
+      await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+    },
+  };
+}

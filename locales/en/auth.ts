@@ -1,0 +1,27 @@
+export const auth = {
+  headline: 'Find your rhythm',
+  tagline: 'Classes, meals and a plan that fits your week.',
+  understand: 'I understand',
+  understandDetail:
+    'that Ritma is a healthy-lifestyle tool, not a medical app, and does not replace a doctor. (Required)',
+  disclaimerTitle: 'Your health comes first',
+  disclaimer:
+    'Ritma is a healthy-lifestyle tool, not a medical app, and does not replace a doctor. If you’re pregnant, injured or unsure, ask yours before you train.',
+  disclaimerRequired: 'Please tick “I understand” to continue.',
+  email: 'Email address',
+  emailInvalid: 'Enter an address like name@example.com.',
+  sendLink: 'Email me a sign-in link',
+  sessionEnded: 'You’ve been signed out. Sign in again to pick up where you left off.',
+  signIn: 'Sign in',
+  checkEmail: 'Check your email',
+  checkEmailMessage: 'We’ve sent a link to {{email}}. Open it on this device within 15 minutes.',
+  resend: 'Send it again',
+  resendIn: 'Send again in {{seconds}} s',
+  linkResent: 'We’ve sent you a new link.',
+  changeEmail: 'Use a different email',
+  signingIn: 'Signing you in…',
+  linkFailed: 'We couldn’t sign you in',
+  requestNewLink: 'Get a new link',
+  loadingAccount: 'Getting everything ready…',
+  accountFailed: 'We couldn’t load your account',
+};

@@ -1,0 +1,57 @@
+export const questionnaire = {
+  step: 'Step {{number}} of {{total}}',
+  steps: {
+    goal: {
+      question: 'What would you like to work on?',
+      hint: 'Choose the one that matters most right now.',
+      required: 'Choose a goal to continue.',
+    },
+    level: {
+      question: 'Where are you starting from?',
+      hint: 'We’ll match every class to your level.',
+      required: 'Choose your level to continue.',
+    },
+    disciplines: {
+      question: 'How do you like to move?',
+      hint: 'Pick at least one. We’ll mix them into your plan.',
+      required: 'Pick at least one to continue.',
+    },
+    place: {
+      question: 'Where will you train?',
+      hint: 'We’ll choose classes that suit your space.',
+      required: 'Choose where you’ll train to continue.',
+    },
+    trainingDays: {
+      question: 'When would you like to train?',
+      hint: 'Choose what’s realistic. You can change it later.',
+      required: 'Choose at least one training day.',
+    },
+  },
+  goals: {
+    getStronger: 'Get stronger',
+    loseWeight: 'Lose weight',
+    improveFitness: 'Improve my fitness',
+    improveFlexibility: 'Be more flexible',
+    reduceStress: 'Reduce stress',
+  },
+  places: { home: 'At home', gym: 'At the gym', both: 'A bit of both' },
+  descriptions: {
+    getStronger: 'Build muscle and feel capable',
+    loseWeight: 'Classes that raise your pulse',
+    improveFitness: 'More stamina for everyday life',
+    improveFlexibility: 'Move freely and ease stiffness',
+    reduceStress: 'Calm classes that clear your head',
+    beginner: 'I’m new to this, or coming back after a break',
+    intermediate: 'I train most weeks and know the basics',
+    advanced: 'I train often and enjoy a challenge',
+    home: 'A little floor space and simple kit',
+    gym: 'Weights, cables and machines',
+    both: 'Home and gym classes take turns',
+  },
+  continue: 'Continue',
+  continueWith: 'Continue with {{count}} chosen',
+  generate: 'Generate my plan',
+  replaceTitle: 'Replace your current plan?',
+  replaceMessage: 'Your new plan starts today. The classes you’ve done stay in your history.',
+  replace: 'Start the new plan',
+};

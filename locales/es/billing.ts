@@ -1,0 +1,3 @@
+import type { billing as english } from '@/locales/en/billing';
+
+export const billing: typeof english = {};

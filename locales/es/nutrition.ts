@@ -1,0 +1,3 @@
+import type { nutrition as english } from '@/locales/en/nutrition';
+
+export const nutrition: typeof english = {};

@@ -1,0 +1,3 @@
+import type { programs as english } from '@/locales/en/programs';
+
+export const programs: typeof english = {};

@@ -1,0 +1,3 @@
+import type { tv as english } from '@/locales/en/tv';
+
+export const tv: typeof english = {};
