@@ -1,0 +1,26 @@
+import MockAdapter from 'axios-mock-adapter';
+
+import { http } from '@/lib/api/http';
+import { useSession } from '@/lib/auth/session';
+import { useConfirmation } from '@/lib/feedback/confirmation';
+import { usePreferences } from '@/lib/preferences/preferences-store';
+import { useStorageHealth } from '@/lib/storage/key-value-storage';
+
+/** Tests use an empty `apiUrl`, so handlers match a path with its query string. */
+export const apiMock = new MockAdapter(http);
+
+/** Returns the parsed bodies of the requests whose URL starts with `path`. */
+export function listRequestBodies(method: 'post' | 'put' | 'patch', path: string) {
+  return apiMock.history[method]
+    .filter(({ url }) => url.startsWith(path))
+    .map(({ data }) => data && JSON.parse(data));
+}
+
+beforeEach(() => {
+  apiMock.reset();
+  for (const store of [useSession, usePreferences, useStorageHealth, useConfirmation]) {
+    store.setState(store.getInitialState());
+  }
+});
+
+afterEach(() => useSession.getState().account?.syncLoop.stopSync());

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function createFakeDownloadStorage() {
+  return { deleteAccountFiles: jest.fn(async () => {}) };
+}

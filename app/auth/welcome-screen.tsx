@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { SignInForm } from '@/components/auth/sign-in-form';
+import { Artwork } from '@/components/ui/artwork';
+import { Banner } from '@/components/ui/banner';
+import { Logo } from '@/components/ui/logo';
+import { Screen } from '@/components/ui/screen';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { welcomeArtwork } from '@/constants/artwork';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLayout } from '@/hooks/use-layout';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { useSession } from '@/lib/auth/session';
+
+const MIN_ARTWORK_HEIGHT = 180;
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const { width, height, isWide, columnInset } = useLayout();
+  const wasRevoked = useSession((session) => session.wasRevoked);
+  const scrollRef = useRef<ScrollView>(null);
+  const isSideBySide = isWide && width > height;
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Screen>
+      {isFocused && !isSideBySide && <StatusBar style="dark" />}
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isSideBySide && styles.sideBySide]}
+      >
+        <View style={styles.artwork}>
+          <Artwork
+            source={welcomeArtwork}
+            contentPosition={{ top: '30%', left: '50%' }}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+        <Column
+          gap="gapInline"
+          style={
+            isSideBySide
+              ? styles.sidePanel
+              : [styles.bottomPanel, { paddingHorizontal: columnInset }]
+          }
+        >
+          <Column gap="gapTight">
+            <Row gap="gapTight">
+              <Logo size={24} />
+              <Text variant="sectionTitle">{t('common.appName')}</Text>
+            </Row>
+            <Text role="heading" variant="display">
+              {t('auth.headline')}
+            </Text>
+            <Text>{t('auth.tagline')}</Text>
+          </Column>
+          {wasRevoked && <Banner tone="info" message={t('auth.sessionEnded')} />}
+          <SignInForm onLinkSent={(email) => navigation.navigate('CheckEmail', { email })} />
+        </Column>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  artwork: { flexGrow: 1, minHeight: MIN_ARTWORK_HEIGHT },
+  bottomPanel: {
+    marginTop: -radii.sheet,
+    paddingTop: spacing.insetScreen,
+    paddingBottom: spacing.gapStack,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.screenBackground,
+  },
+  sidePanel: { width: sizes.dialogMaxWidth, justifyContent: 'center', margin: spacing.insetTablet },
+}));

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PLACEHOLDER
+export function ProviderButtons(_: { confirmDisclaimer: () => Promise<boolean> }): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PLACEHOLDER
+export function ErrorBoundary({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PLACEHOLDER
+export function BoardMenuSection(): ReactNode {
+  return null;
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DisciplineDot } from '@/components/classes/discipline-dot';
+import { WeekdayLabels, WeekRow, type CalendarProps } from '@/components/plan/week-row';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { useWeekStartsOn } from '@/hooks/use-formatter';
+import { useLayout } from '@/hooks/use-layout';
+import type { Plan } from '@/lib/api/generated';
+import { listCalendarWeeks } from '@/lib/dates/date-key';
+import { getLastPlanDate, getPlanWeekIndex } from '@/lib/plan/progress';
+
+function Legend({ sessions }: Pick<CalendarProps, 'sessions'>): ReactNode {
+  const { t } = useTranslation();
+  const disciplines = new Set(sessions.map(({ classItem }) => classItem.disciplineId));
+  return (
+    <Row aria-hidden wrap justify="center" style={styles.legend}>
+      {[...disciplines].map((discipline) => (
+        <Row key={discipline} gap="gapTight">
+          <DisciplineDot discipline={discipline} />
+          <Text variant="bodySmall" color="textSubtle">
+            {t(`classes.disciplines.${discipline}`)}
+          </Text>
+        </Row>
+      ))}
+      {sessions.some(({ status }) => status === 'skipped' || status === 'missed') && (
+        <Text variant="bodySmall" color="textSubtle" style={styles.struckThrough}>
+          {t('plan.statuses.skipped')}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function PlanGrid({ plan, ...calendar }: CalendarProps & { plan: Plan }): ReactNode {
+  const { t } = useTranslation();
+  const hasWeekLabels = !useLayout().isNarrow;
+  const lastDate = getLastPlanDate(plan);
+  const weeks = listCalendarWeeks(plan.startDate, lastDate, useWeekStartsOn());
+  const currentWeekIndex = getPlanWeekIndex(plan, calendar.today);
+  return (
+    <View>
+      <View style={[styles.weekdays, hasWeekLabels && styles.indented]}>
+        <WeekdayLabels />
+      </View>
+      {weeks.map((dates, weekIndex) => (
+        <Row key={dates[0]}>
+          {/* A row is labelled with the plan week that starts in it, so a last partial row has no label. */}
+          {hasWeekLabels && (
+            <Text
+              aria-hidden
+              variant="labelSmall"
+              color={weekIndex === currentWeekIndex ? 'brandText' : 'textSubtle'}
+              allowFontScaling={false}
+              style={styles.weekLabel}
+            >
+              {weekIndex <= getPlanWeekIndex(plan, lastDate) &&
+                t('plan.weekAbbreviation', { number: weekIndex + 1 })}
+            </Text>
+          )}
+          <Column flex>
+            <WeekRow dates={dates} {...calendar} />
+          </Column>
+        </Row>
+      ))}
+      <Legend sessions={calendar.sessions} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: { paddingBottom: spacing.gapTight },
+  indented: { paddingLeft: spacing.insetTablet },
+  weekLabel: { width: spacing.insetTablet },
+  legend: { columnGap: spacing.gapInline, paddingTop: spacing.gapTight },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

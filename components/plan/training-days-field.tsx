@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Row } from '@/components/ui/stack';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radii, spacing } from '@/constants/theme';
+import { useFormatter, useWeekStartsOn } from '@/hooks/use-formatter';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { toggleItem } from '@/lib/collections';
+import { listWeekdays } from '@/lib/dates/date-key';
+
+type Props = { value: number[]; onChange: (value: number[]) => void; detail?: string };
+
+export function TrainingDaysField({ value, onChange, detail }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatWeekday } = useFormatter();
+  const weekdays = listWeekdays(useWeekStartsOn());
+  const summary = [t('plan.daysPerWeek', { count: value.length }), detail]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View>
+      <SectionHeader
+        title={t('plan.trainingDays')}
+        detail={value.length > 0 ? summary : undefined}
+      />
+      <Row gap="gapTight">
+        {weekdays.map((weekday) => {
+          const isSelected = value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={formatWeekday(weekday, 'weekday')}
+              hitSlop={spacing.gapLine}
+              onPress={() => onChange(toggleItem(value, weekday).sort())}
+              style={[styles.day, isSelected && styles.selected]}
+            >
+              <Text
+                variant="bodySmallStrong"
+                color={isSelected ? 'textOnBrand' : 'textDefault'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {formatWeekday(weekday, 'weekdayShort')}
+              </Text>
+              <Icon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                size={18}
+                color={isSelected ? 'textOnBrand' : 'textSubtle'}
+              />
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.gapTight,
+    paddingVertical: spacing.gapStack,
+    borderRadius: radii.button,
+    backgroundColor: colors.controlBackground,
+  },
+  selected: { backgroundColor: colors.brandFill },
+}));

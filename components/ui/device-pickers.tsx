@@ -1,0 +1,79 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTheme } from '@/hooks/use-theme';
+import { toDateKey, toLocalDate, toTimeOfDay } from '@/lib/dates/date-key';
+import type { PickerProps, Pickers } from '@/lib/services/pickers';
+
+// No time zone changes its offset on this date, so every time of day exists on it.
+const TIME_REFERENCE_DATE = '2023-01-15';
+
+type Props = {
+  mode: 'date' | 'time';
+  label: string;
+  formattedValue: string;
+  value: Date;
+  onChange: (value: Date) => void;
+};
+
+/** iOS shows its picker inline. Android's is a dialog, which a row opens. */
+function SystemPicker({ mode, label, formattedValue, value, onChange }: Props): ReactNode {
+  const { colors, isDark } = useTheme();
+  const options = { mode, value, onValueChange: (_: unknown, date: Date) => onChange(date) };
+  return (
+    <Card>
+      {Platform.OS === 'android' ? (
+        <ListRow
+          title={formattedValue}
+          subtitle={label}
+          leading={<IconTile name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />}
+          onPress={() => DateTimePickerAndroid.open(options)}
+        />
+      ) : (
+        <DateTimePicker
+          {...options}
+          accessibilityLabel={label}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          accentColor={colors.brandFill}
+          themeVariant={isDark ? 'dark' : 'light'}
+          style={styles.picker}
+        />
+      )}
+    </Card>
+  );
+}
+
+function DatePicker({ label, value, onChange }: PickerProps): ReactNode {
+  const { formatDateLabel } = useFormatter();
+  return (
+    <SystemPicker
+      mode="date"
+      label={label}
+      formattedValue={formatDateLabel(value, 'full')}
+      value={toLocalDate(value)}
+      onChange={(date) => onChange(toDateKey(date))}
+    />
+  );
+}
+
+function TimePicker({ label, value, onChange }: PickerProps): ReactNode {
+  const { formatTime } = useFormatter();
+  return (
+    <SystemPicker
+      mode="time"
+      label={label}
+      formattedValue={formatTime(value)}
+      value={toLocalDate(TIME_REFERENCE_DATE, value)}
+      onChange={(date) => onChange(toTimeOfDay(date))}
+    />
+  );
+}
+
+export const devicePickers: Pickers = { DatePicker, TimePicker };
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PLACEHOLDER
+export function IdentityChooser(): ReactNode {
+  return null;
+}

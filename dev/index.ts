@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DevApp } from '@/dev/dev-app';
+
+registerRootComponent(DevApp);

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PLACEHOLDER
+export function StorageSection(): ReactNode {
+  return null;
+}
