@@ -86,6 +86,8 @@ def build_ladder_arguments(
         *("-c:v", "libx264", "-preset", "veryfast", "-crf", "22", "-fpsmax", "30"),
         *("-force_key_frames", f"expr:gte(t,n_forced*{KEYFRAME_INTERVAL_SECONDS})"),
         *("-c:a", "aac", "-b:a", "128k", "-ac", "2", "-map_metadata", "-1"),
+        # Waits for the video encoder, which lags far behind the audio at low frame rates.
+        *("-max_interleave_delta", "0"),
         *("-f", "hls", "-hls_time", str(SEGMENT_SECONDS), "-hls_playlist_type", "vod"),
         *("-hls_flags", "independent_segments", "-hls_segment_filename", "%v-%04d.ts"),
         *("-master_pl_name", STREAM_FILE, "-var_stream_map", " ".join(variants), "%v.m3u8"),

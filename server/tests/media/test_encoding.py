@@ -107,3 +107,8 @@ def test_concat_script_cannot_read_a_neighbouring_file(tmp_path):
     (tmp_path / "source").write_text("ffconcat version 1.0\nfile other.mp4\nduration 3\n")
     with pytest.raises(VideoError, match="isn’t a video"):
         encode_clip(tmp_path / "source")
+
+
+def test_low_frame_rate_recording_with_sound_keeps_its_picture(tmp_path):
+    source_path = create_clip(tmp_path / "source.mp4", seconds=30, size="640x360", frame_rate=1)
+    assert read_frame_size(encode_clip(source_path) / "video.mp4") == (640, 360)
