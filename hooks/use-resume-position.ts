@@ -1,5 +1,12 @@
-// PLACEHOLDER
+import { useMemberData } from '@/hooks/use-account';
+
+/** A class that was closed earlier than this starts from the beginning. */
+const MIN_RESUME_SECONDS = 5;
+
 /** Returns the saved position in seconds, or 0. */
-export function useResumePosition(_classId: number): number {
-  return 0;
+export function useResumePosition(classId: number): number {
+  const positionSeconds = useMemberData(
+    (data) => data.playbackPositions.find((item) => item.classId === classId)?.positionSeconds ?? 0,
+  );
+  return positionSeconds >= MIN_RESUME_SECONDS ? positionSeconds : 0;
 }
