@@ -3,6 +3,7 @@ from pathlib import Path
 from fastapi import FastAPI
 from sqladmin import Admin, ModelView
 from sqladmin.authentication import login_required
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine
 from starlette.middleware import Middleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
@@ -27,7 +28,7 @@ from ritma.admin.views.meal_plans import DAY_NAMES, MealPlanView
 from ritma.admin.views.programs import ProgramView
 from ritma.admin.views.publishable import PublishableView
 from ritma.admin.views.recipes import RecipeView
-from ritma.core.errors import RateLimitedError, register_error_handlers
+from ritma.core.errors import RateLimitedError, ServiceUnavailableError, register_error_handlers
 from ritma.core.publishing import PublicationStatus
 from ritma.media.images import build_image_url
 from ritma.settings import Settings
@@ -67,6 +68,10 @@ class BackOffice(Admin):
         context = {"error": error, "email": (await request.form()).get("email", "")}
         return await self.templates.TemplateResponse(request, "login.html", context, status_code)
 
+    async def handle_database_outage(self, request: Request, _: Exception) -> Response:
+        context = {"message": ServiceUnavailableError().message}
+        return await self.templates.TemplateResponse(request, "sqladmin/error.html", context, 503)
+
 
 async def load_lookup_labels(request: Request, form: Form) -> dict[tuple[LookupKind, int], str]:
     async with begin_transaction(request) as database:
@@ -98,6 +103,7 @@ def mount_back_office(app: FastAPI, engine: AsyncEngine, settings: Settings) -> 
     )
     back_office.admin.state = app.state
     back_office.admin.add_route("/logout", back_office.logout, methods=["POST"])
+    back_office.admin.add_exception_handler(OperationalError, back_office.handle_database_outage)
     back_office.templates.env.globals.update(
         build_image_url=build_image_url,
         format_cell=format_cell,

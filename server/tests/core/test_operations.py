@@ -16,10 +16,11 @@ def create_client(settings, services, database):
     )
 
 
-def test_health_reports_an_unreachable_database(create_client):
+@pytest.mark.parametrize("path", ["/health", "/admin/"])
+def test_unreachable_database_is_reported(create_client, path):
     database_url = f"postgresql+psycopg://127.0.0.1:{find_free_port()}/ritma"
     with create_client(database_url=database_url) as client:
-        assert client.get("/health").status_code == 503
+        assert client.get(path).status_code == 503
 
 
 def test_api_replaces_connections_that_the_database_closed(create_client, settings, database):

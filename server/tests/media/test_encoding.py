@@ -4,7 +4,8 @@ import av
 import pytest
 
 from ritma.transcoding.encoding import encode_video, select_renditions
-from ritma.transcoding.ffmpeg import VideoError, probe_video
+from ritma.transcoding.ffmpeg import VideoError, probe_video, run_ffmpeg
+from ritma.transcoding.job import JobCancelledError
 from tests.media.support import create_clip
 
 
@@ -112,3 +113,12 @@ def test_concat_script_cannot_read_a_neighbouring_file(tmp_path):
 def test_low_frame_rate_recording_with_sound_keeps_its_picture(tmp_path):
     source_path = create_clip(tmp_path / "source.mp4", seconds=30, size="640x360", frame_rate=1)
     assert read_frame_size(encode_clip(source_path) / "video.mp4") == (640, 360)
+
+
+def test_exception_in_the_progress_callback_stops_ffmpeg(tmp_path):
+    def cancel_job(_):
+        raise JobCancelledError
+
+    endless_job = ["-f", "lavfi", "-i", "testsrc", "-f", "null", "-"]
+    with pytest.raises(JobCancelledError):
+        run_ffmpeg(endless_job, working_directory=tmp_path, on_progress=cancel_job)

@@ -111,6 +111,9 @@ video {
   width: 104px;
 }
 
+.select2-container--default .select2-selection--single {
+  height: auto;
+}
 .select2-container--default .select2-selection--single .select2-selection__rendered {
   padding: 11px 28px 11px 16px;
   color: var(--text);
