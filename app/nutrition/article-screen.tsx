@@ -1,9 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/screen';
-import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { ArticleBody } from '@/components/nutrition/article-body';
+import { ArticleByline } from '@/components/nutrition/article-list';
+import { PendingDetail } from '@/components/nutrition/pending-detail';
+import { CoverScreen } from '@/components/ui/cover-screen';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { getArticleOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import type { ScreenProps } from '@/lib/navigation/routes';
 
-// PLACEHOLDER
-export function ArticleScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="Article" left={<BackButton />} />}>{null}</Screen>;
+export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useQuery(getArticleOptions({ path: { id: route.params.articleId } }));
+  const article = query.data;
+  if (!article) {
+    return (
+      <PendingDetail
+        title={t('nutrition.tips.title')}
+        errorTitle={t('nutrition.tips.articleLoadError')}
+        error={query.error}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  return (
+    <CoverScreen title={article.title} cover={article.coverUrl}>
+      <Column gap="gapInline">
+        <Text variant="overline" color="brandText">
+          {article.topic}
+        </Text>
+        <Text role="heading" variant="headline">
+          {article.title}
+        </Text>
+        <ArticleByline article={article} />
+      </Column>
+      <ArticleBody markdown={article.body} />
+      <Text variant="bodySmall" color="textSubtle">
+        {t('nutrition.tips.disclaimer')}
+      </Text>
+    </CoverScreen>
+  );
 }

@@ -1,9 +1,70 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/screen';
-import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { LockedMessage } from '@/components/nutrition/locked-message';
+import { PendingDetail } from '@/components/nutrition/pending-detail';
+import { RecipeFacts } from '@/components/nutrition/recipe-facts';
+import { RecipeMethod } from '@/components/nutrition/recipe-method';
+import { ServingsStepper } from '@/components/nutrition/servings-stepper';
+import { AddRecipeButton } from '@/components/shopping/add-recipe-button';
+import { CoverScreen } from '@/components/ui/cover-screen';
+import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useRecipe } from '@/hooks/use-recipes';
+import type { Recipe } from '@/lib/api/generated';
+import type { ScreenProps } from '@/lib/navigation/routes';
 
-// PLACEHOLDER
-export function RecipeScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="Recipe" left={<BackButton />} />}>{null}</Screen>;
+function FullRecipe({ recipe }: { recipe: Recipe }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [servings, setServings] = useState(recipe.servings);
+  return (
+    <CoverScreen
+      title={recipe.title}
+      // Only thumbnails are prefetched with the menu.
+      cover={isOnline ? recipe.coverUrl : recipe.thumbnailUrl}
+      footer={<AddRecipeButton recipe={recipe} servings={servings} />}
+    >
+      <Text role="heading" variant="headline">
+        {recipe.title}
+      </Text>
+      <RecipeFacts recipe={recipe} />
+      <ServingsStepper
+        label={t('nutrition.recipe.servings')}
+        hint={t('nutrition.recipe.perServing')}
+        decreaseLabel={t('nutrition.recipe.fewerServings')}
+        increaseLabel={t('nutrition.recipe.moreServings')}
+        value={servings}
+        onChange={setServings}
+      />
+      <RecipeMethod recipe={recipe} servings={servings} />
+      <Text variant="bodySmall" color="textSubtle">
+        {t('nutrition.recipe.allergyNote')}
+      </Text>
+    </CoverScreen>
+  );
+}
+
+export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactNode {
+  const { t } = useTranslation();
+  const { recipe, error, refetch } = useRecipe(route.params.recipeId);
+  if (!recipe) {
+    return (
+      <PendingDetail
+        title={t('nutrition.recipe.title')}
+        errorTitle={t('nutrition.recipe.loadError')}
+        error={error}
+        onRetry={refetch}
+      />
+    );
+  }
+  if ('steps' in recipe) return <FullRecipe key={recipe.id} recipe={recipe} />;
+  return (
+    <CoverScreen title={recipe.title} cover={recipe.coverUrl}>
+      <Text role="heading" variant="headline">
+        {recipe.title}
+      </Text>
+      <LockedMessage subject="recipe" />
+    </CoverScreen>
+  );
 }

@@ -1,11 +1,67 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
+import { AddItemForm } from '@/components/shopping/add-item-form';
+import { AisleList, type AisleListRef } from '@/components/shopping/aisle-list';
+import { ListOptionsSheet } from '@/components/shopping/list-options-sheet';
+import { ShoppingProgress } from '@/components/shopping/shopping-progress';
+import { TextButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useWeekFormatter } from '@/hooks/use-menus';
+import { useShoppingRows, useShoppingWeekStart } from '@/hooks/use-shopping-list';
 
-// PLACEHOLDER
 export function ShoppingListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const formatWeek = useWeekFormatter();
+  const { rows, checkedRows } = useShoppingRows();
+  const weekStart = useShoppingWeekStart();
+  const listRef = useRef<AisleListRef>(null);
+  const [isEditing, setIsEditing] = useState(false);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  useBackHandler(isEditing, () => setIsEditing(false));
+
+  function openOptions(): void {
+    Keyboard.dismiss();
+    setAreOptionsOpen(true);
+  }
+
+  function scrollToTop(): void {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0 });
+  }
+
+  const hasRows = rows.length > 0;
+  const headerAction = isEditing ? (
+    <TextButton label={t('common.done')} onPress={() => setIsEditing(false)} />
+  ) : (
+    hasRows && (
+      <IconButton icon="ellipsis-horizontal" label={t('shopping.options')} onPress={openOptions} />
+    )
+  );
+
   return (
-    <Screen header={<ScreenHeader title="ShoppingList" left={<BackButton />} />}>{null}</Screen>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('shopping.title')}
+          subtitle={weekStart ? formatWeek(weekStart) : undefined}
+          left={<BackButton />}
+          right={headerAction}
+        />
+      }
+      footer={<AddItemForm onAdded={scrollToTop} />}
+    >
+      {hasRows && <ShoppingProgress checked={checkedRows.length} total={rows.length} />}
+      <AisleList ref={listRef} rows={rows} isEditing={isEditing} />
+      {areOptionsOpen && (
+        <ListOptionsSheet
+          onEdit={() => setIsEditing(true)}
+          onClose={() => setAreOptionsOpen(false)}
+        />
+      )}
+    </Screen>
   );
 }

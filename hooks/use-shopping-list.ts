@@ -1,0 +1,70 @@
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+
+import { useMemberData, useQueueOperation } from '@/hooks/use-account';
+import type { ShoppingItem, ShoppingItemContent } from '@/lib/api/generated';
+import type { DateKey } from '@/lib/dates/date-key';
+import { showToast } from '@/lib/feedback/toast';
+import { replaceMenuItems, upsertItems } from '@/lib/shopping/items';
+import { mergeIngredients, type ShoppingRow } from '@/lib/shopping/merging';
+import { MAX_SHOPPING_ITEMS } from '@/lib/shopping/validation';
+
+export function useShoppingRows(): { rows: ShoppingRow[]; checkedRows: ShoppingRow[] } {
+  const rows = mergeIngredients(useMemberData((data) => data.shoppingItems));
+  return { rows, checkedRows: rows.filter((row) => row.checked) };
+}
+
+/** Returns the week of the menu that is on her list, or null. */
+export function useShoppingWeekStart(): DateKey | null {
+  return useMemberData(
+    (data) => data.shoppingItems.find((item) => item.weekStart)?.weekStart ?? null,
+  );
+}
+
+type ShoppingEditor = {
+  /** Returns false, and says why, if the list has no room for `contents`. */
+  addItems: (contents: ShoppingItemContent[]) => boolean;
+  /** Like `addItems`, and removes the items of any other menu. */
+  replaceMenu: (contents: ShoppingItemContent[]) => boolean;
+  toggleRow: (row: ShoppingRow) => void;
+  deleteRows: (rows: ShoppingRow[]) => void;
+};
+
+export function useShoppingEditor(): ShoppingEditor {
+  const { t } = useTranslation();
+  const currentItems = useMemberData((data) => data.shoppingItems);
+  const queueOperation = useQueueOperation();
+
+  function checkCapacity(resultingItems: ShoppingItem[]): boolean {
+    const hasCapacity = resultingItems.length <= MAX_SHOPPING_ITEMS;
+    if (!hasCapacity) showToast(t('shopping.full'), 'error');
+    return hasCapacity;
+  }
+
+  return {
+    addItems: (items) => {
+      if (!checkCapacity(upsertItems(currentItems, items))) return false;
+      queueOperation({ type: 'saveShoppingItems', operationId: randomUUID(), items });
+      return true;
+    },
+    replaceMenu: (items) => {
+      if (!checkCapacity(replaceMenuItems(currentItems, items))) return false;
+      queueOperation({ type: 'replaceMenuShoppingItems', operationId: randomUUID(), items });
+      return true;
+    },
+    toggleRow: ({ itemIds: ids, checked }) => {
+      void Haptics.selectionAsync();
+      queueOperation({
+        type: 'checkShoppingItems',
+        operationId: randomUUID(),
+        ids,
+        checked: !checked,
+      });
+    },
+    deleteRows: (rows) => {
+      const ids = rows.flatMap((row) => row.itemIds);
+      queueOperation({ type: 'deleteShoppingItems', operationId: randomUUID(), ids });
+    },
+  };
+}
