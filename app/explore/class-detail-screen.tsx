@@ -1,11 +1,88 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen } from '@/components/ui/screen';
-import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { ChapterList } from '@/components/explore/chapter-list';
+import { ClassActions } from '@/components/explore/class-actions';
+import { ClassTags } from '@/components/explore/class-tags';
+import { CoachRow } from '@/components/explore/coach-row';
+import { DetailFallback, InlineLoadError } from '@/components/explore/detail-states';
+import { EquipmentRow } from '@/components/explore/equipment-row';
+import { PlayButtons } from '@/components/explore/play-buttons';
+import { Banner } from '@/components/ui/banner';
+import { RowGroup } from '@/components/ui/card';
+import { CoverScreen } from '@/components/ui/cover-screen';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { disciplineArtwork } from '@/constants/artwork';
+import { typography } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useKnownClass } from '@/hooks/use-known-class';
+import { usePlayClass } from '@/hooks/use-play-class';
+import type { ScreenProps } from '@/lib/navigation/routes';
 
-// PLACEHOLDER
-export function ClassDetailScreen(): ReactNode {
+export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactNode {
+  const { classId, sessionId } = route.params;
+  const { t } = useTranslation();
+  const { playClass } = usePlayClass();
+  const isOnline = useIsOnline();
+  const { classItem, detail, query } = useKnownClass(classId);
+  if (!classItem) {
+    return (
+      <DetailFallback
+        title={t('explore.detail.title')}
+        errorTitle={t('explore.detail.loadError')}
+        query={query}
+      />
+    );
+  }
+
+  function renderDescription(): ReactNode {
+    if (detail) return <Text>{detail.description}</Text>;
+    if (!isOnline) {
+      return (
+        <Banner tone="warning" icon="cloud-offline-outline" message={t('explore.detail.offline')} />
+      );
+    }
+    if (query.isError) return <InlineLoadError query={query} />;
+    return (
+      <SkeletonGroup style={styles.skeleton}>
+        <Skeleton />
+        <Skeleton />
+        <Skeleton style={styles.skeletonLastLine} />
+      </SkeletonGroup>
+    );
+  }
+
   return (
-    <Screen header={<ScreenHeader title="ClassDetail" left={<BackButton />} />}>{null}</Screen>
+    <CoverScreen
+      title={classItem.title}
+      cover={classItem.coverUrl}
+      coverFallback={disciplineArtwork[classItem.disciplineId]}
+      footer={<PlayButtons classItem={classItem} sessionId={sessionId} />}
+    >
+      <Text role="heading" variant="headline">
+        {classItem.title}
+      </Text>
+      <ClassTags classItem={classItem} />
+      {renderDescription()}
+      <ClassActions classItem={classItem} />
+      <RowGroup>
+        <CoachRow classItem={classItem} photoUrl={detail?.coachPhotoUrl} />
+        <EquipmentRow equipment={classItem.equipment} />
+      </RowGroup>
+      {detail && (
+        <ChapterList
+          chapters={detail.chapters}
+          durationMin={detail.durationMin}
+          onPlay={(startSeconds) => playClass(classItem, { sessionId, startSeconds })}
+        />
+      )}
+    </CoverScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { height: 3 * typography.paragraph.lineHeight, justifyContent: 'center' },
+  skeletonLastLine: { width: '60%' },
+});

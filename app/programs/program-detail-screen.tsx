@@ -1,11 +1,68 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen } from '@/components/ui/screen';
-import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { DetailFallback, InlineLoadError } from '@/components/explore/detail-states';
+import { AddProgramButton } from '@/components/programs/add-program-button';
+import { ProgramWeeks } from '@/components/programs/program-weeks';
+import { CoverScreen } from '@/components/ui/cover-screen';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { disciplineArtwork } from '@/constants/artwork';
+import { sizes } from '@/constants/theme';
+import { getProgramOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { findCachedProgram } from '@/lib/explore/cached-summaries';
+import type { ScreenProps } from '@/lib/navigation/routes';
 
-// PLACEHOLDER
-export function ProgramDetailScreen(): ReactNode {
+export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): ReactNode {
+  const { programId } = route.params;
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const query = useQuery(getProgramOptions({ path: { id: programId } }));
+  const program = query.data ?? findCachedProgram(queryClient, programId);
+  if (!program) {
+    return (
+      <DetailFallback
+        title={t('programs.detailTitle')}
+        errorTitle={t('programs.detailError')}
+        query={query}
+      />
+    );
+  }
+
+  const { title, description, disciplineId, place, level, weeks, sessionCount } = program;
   return (
-    <Screen header={<ScreenHeader title="ProgramDetail" left={<BackButton />} />}>{null}</Screen>
+    <CoverScreen
+      title={title}
+      cover={program.coverUrl}
+      coverFallback={disciplineArtwork[disciplineId]}
+      footer={query.data && <AddProgramButton program={query.data} />}
+    >
+      <Text role="heading" variant="headline">
+        {title}
+      </Text>
+      <Row wrap gap="gapTight">
+        <Tag discipline={disciplineId} label={t(`classes.disciplines.${disciplineId}`)} />
+        <Tag label={t(`classes.places.${place}`)} />
+        <Tag label={t('programs.weekCount', { count: weeks })} />
+        <Tag label={t('common.classCount', { count: sessionCount })} />
+        <Tag label={t(`classes.levels.${level}`)} />
+      </Row>
+      <Text>{description}</Text>
+      {query.data && <ProgramWeeks program={query.data} />}
+      {query.isLoadingError && <InlineLoadError query={query} />}
+      {query.isPending && (
+        <SkeletonGroup>
+          <Skeleton style={styles.skeletonRow} />
+          <Skeleton style={styles.skeletonRow} />
+          <Skeleton style={styles.skeletonRow} />
+        </SkeletonGroup>
+      )}
+    </CoverScreen>
   );
 }
+
+const styles = StyleSheet.create({ skeletonRow: { height: sizes.buttonLarge } });

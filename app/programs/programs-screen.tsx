@@ -1,9 +1,37 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { PROGRAM_CARD_SIZE, ProgramCard } from '@/components/programs/program-card';
+import { PagedGrid } from '@/components/ui/paged-grid';
 import { Screen } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { LoadError, StateMessage } from '@/components/ui/state-message';
+import { useProgramList } from '@/hooks/use-catalogue';
 
-// PLACEHOLDER
 export function ProgramsScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="Programs" left={<BackButton />} />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const programList = useProgramList();
+  const { data: programs, error, isLoadingError, refetch } = programList;
+  return (
+    <Screen header={<ScreenHeader title={t('programs.title')} left={<BackButton />} />}>
+      <PagedGrid
+        items={isLoadingError ? [] : programs}
+        query={programList}
+        minTileWidth={PROGRAM_CARD_SIZE.width}
+        skeletonAspectRatio={PROGRAM_CARD_SIZE.width / PROGRAM_CARD_SIZE.height}
+        renderTile={(program) => <ProgramCard program={program} />}
+        emptyState={
+          isLoadingError ? (
+            <LoadError title={t('programs.listError')} error={error} onRetry={refetch} />
+          ) : (
+            <StateMessage
+              icon="albums-outline"
+              title={t('programs.emptyTitle')}
+              message={t('programs.emptyMessage')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -47,17 +47,20 @@ export function PagedGrid<Item extends { id: number }>(props: Props<Item>): Reac
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
 
+  // FlashList reports the end once, so the request is kept until any background refetch is over.
+  const [itemCountAtEnd, setItemCountAtEnd] = useState<number | null>(null);
+  const canFetchNextPage = query?.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  const shouldFetchNextPage = canFetchNextPage && itemCountAtEnd === items?.length;
+  const fetchNextPage = query?.fetchNextPage;
+  useEffect(() => {
+    if (shouldFetchNextPage) void fetchNextPage?.();
+  }, [shouldFetchNextPage, fetchNextPage]);
+
   const minTileWidth = props.minTileWidth ?? MIN_TILE_WIDTH[isWide ? 'tablet' : 'phone'];
   const gridInset = screenInset - CELL_INSET;
   const minCellWidth = minTileWidth * Math.max(1, fontScale) + 2 * CELL_INSET;
   const columnCount = Math.max(1, Math.floor((width - 2 * gridInset) / minCellWidth));
   const skeleton = { columnCount, aspectRatio: props.skeletonAspectRatio ?? aspectRatios.cover };
-
-  function loadNextPage(): void {
-    if (query?.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
 
   function renderFooter(): ReactNode {
     if (!items) return <SkeletonTiles {...skeleton} rowCount={FIRST_PAGE_SKELETON_ROWS} />;
@@ -71,19 +74,21 @@ export function PagedGrid<Item extends { id: number }>(props: Props<Item>): Reac
   return (
     <FlashList
       ref={listRef}
+      testID="paged-grid"
       data={items}
       numColumns={columnCount}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => <View style={styles.cell}>{renderTile(item)}</View>}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View style={styles.cell}>{renderFooter()}</View>}
-      onEndReached={loadNextPage}
+      ListFooterComponent={<>{renderFooter()}</>}
+      ListFooterComponentStyle={[styles.cell, styles.footer]}
+      onEndReached={() => setItemCountAtEnd(items?.length ?? null)}
       onEndReachedThreshold={1}
       // FlashList would otherwise follow a tile that also occurs in the next search's results.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: gridInset }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gridInset }}
     />
   );
 }
@@ -129,6 +134,7 @@ function NextPageError({ error, onRetry }: { error: unknown; onRetry: () => void
 const styles = StyleSheet.create({
   header: { paddingHorizontal: CELL_INSET, minHeight: spacing.gapInline },
   cell: { paddingHorizontal: CELL_INSET, paddingBottom: spacing.insetCard },
+  footer: { flexGrow: 1 },
   skeletonRows: { gap: spacing.insetScreen },
   skeletonTitle: { width: '80%' },
   skeletonMetadata: { width: '50%' },

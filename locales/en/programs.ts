@@ -1,1 +1,25 @@
-export const programs = {};
+export const programs = {
+  title: 'Programs',
+  detailTitle: 'Program',
+  listError: 'We couldn’t load programs',
+  detailError: 'We couldn’t load this program',
+  emptyTitle: 'No programs yet',
+  emptyMessage: 'Our coaches are working on them. Check back soon.',
+  weekCount_one: '{{count}} week',
+  weekCount_other: '{{count}} weeks',
+  week: 'Week {{number}}',
+  add: 'Add to my plan',
+  addHint_one: 'Adds {{count}} class on a training day.',
+  addHint_other: 'Adds {{count}} classes, in order, on your training days.',
+  alreadyAdded: 'This program is already in your plan.',
+  added: '{{title}} starts on {{date}}.',
+  start: {
+    title: 'When will you start?',
+    nextTrainingDay: 'Start on my next training day',
+    afterCurrentClasses: 'After my current classes',
+    nextTrainingDayHint: '{{dates}}. Your other classes move behind it.',
+    afterCurrentClassesHint: '{{dates}}. Nothing else moves.',
+    confirm_one: 'Add {{count}} class',
+    confirm_other: 'Add {{count}} classes',
+  },
+};
