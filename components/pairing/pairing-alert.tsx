@@ -1,0 +1,46 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { TONE_STYLES } from '@/components/ui/banner';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+type Props = { tone?: 'error' | 'warning'; title: string; message: string };
+
+export function PairingAlert({ tone = 'error', title, message }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { icon, text, tint } = TONE_STYLES[tone];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <Row
+      accessible
+      role="alert"
+      align="flex-start"
+      gap="gapStack"
+      style={[styles.alert, { backgroundColor: colors[tint] }]}
+    >
+      <Icon name={icon} size={20} color={text} />
+      <Column flex gap="gapLine">
+        <Text variant="label" color={text}>
+          {title}
+        </Text>
+        <Text variant="bodySmall">{message}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  alert: {
+    paddingHorizontal: spacing.insetCard,
+    paddingVertical: spacing.gapStack,
+    borderRadius: radii.button,
+  },
+});
