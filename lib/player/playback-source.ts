@@ -17,18 +17,18 @@ export type PlaybackSource = {
   chapters: Chapter[];
 };
 
-/** The server withheld a class's video, because the account has no entitlement. */
 export class SubscriptionRequiredError extends Error {
   constructor(classId: number) {
-    super(`GET /classes/${classId} returned no videoUrl.`);
+    super(`The video of class ${classId} requires an entitlement.`);
   }
 }
 
 /** Fetches a class without the query cache, because its signed URLs expire. */
 export async function fetchPlayableClass(
   classId: number,
+  signal?: AbortSignal,
 ): Promise<ClassDetail & { videoUrl: string }> {
-  const { data } = await getClass({ path: { id: classId } });
+  const { data } = await getClass({ path: { id: classId }, signal });
   if (!data.videoUrl) throw new SubscriptionRequiredError(classId);
   return { ...data, videoUrl: data.videoUrl };
 }

@@ -1,3 +1,56 @@
 import type { downloads as english } from '@/locales/en/downloads';
 
-export const downloads: typeof english = {};
+export const downloads: typeof english = {
+  title: 'Descargas',
+  download: 'Descargar',
+  downloadAgain: 'Volver a descargar',
+  downloading: 'Descarga {{percent}} %',
+  downloaded: 'Descargada',
+  queued: 'En espera',
+  waitingForConnection: 'Esperando conexión',
+  progress: '{{percent}} % · {{received, number}} de {{total, number}} MB',
+  notReady: 'Pendientes',
+  ready: 'Listas para ver sin conexión',
+  ofClasses: 'en clases',
+  freeSpace: '{{size}} libres',
+  offlineRule: 'Conéctate una vez cada 7 días para seguir viéndolas.',
+  connectionRequired: 'Llevas más de 7 días sin conexión. Conéctate para ver tus descargas.',
+  subscriptionRequired: 'Tu suscripción ha terminado. Renuévala para ver tus descargas.',
+  retry: 'Reintentar',
+  retryClass: 'Reintentar la descarga de {{title}}',
+  cancelClass: 'Cancelar la descarga de {{title}}',
+  deleteClass: 'Eliminar la descarga de {{title}}',
+  deleteTitle: '¿Eliminar esta descarga?',
+  deleteMessage: 'Necesitarás conexión para ver {{title}}.',
+  favouriteTitle: '¿La añadimos a tus favoritas?',
+  favouriteMessage: 'Solo puedes descargar tus clases favoritas.',
+  favouriteAndDownload: 'Añadir y descargar',
+  unfavouriteTitle: '¿Quitar de favoritas?',
+  unfavouriteMessage: 'También se eliminará {{title}} de tus descargas.',
+  emptyTitle: 'Aún no tienes descargas',
+  emptyMessage: 'Descarga tus clases favoritas y llévalas contigo, incluso sin cobertura.',
+  findClass: 'Buscar una clase',
+  lockedTitle: 'Lleva tus clases contigo',
+  lockedMessage:
+    'Con tu suscripción puedes descargar tus clases favoritas y entrenar sin conexión.',
+  week: {
+    download: 'Descargar esta semana',
+    progress: 'Descargando {{number}} de {{total}}',
+    ready: 'Semana descargada',
+  },
+  failures: {
+    interrupted: 'La descarga ha fallado',
+    forbidden: 'Revisa tu suscripción',
+    notFound: 'Ya no está disponible',
+    noSpace: 'No hay espacio suficiente',
+    fileMissing: 'Ya no está en el dispositivo',
+  },
+  errors: {
+    interrupted: 'No hemos podido descargar {{title}}. Revisa tu conexión e inténtalo de nuevo.',
+    forbidden: 'No hemos podido descargar {{title}}. Comprueba que tu suscripción está activa.',
+    notFound: '{{title}} ya no está disponible.',
+    noSpace: 'No hay espacio suficiente. Libera un poco para descargar {{title}}.',
+    fileMissing:
+      '{{title}} ya no está en el dispositivo. Descárgala otra vez para verla sin conexión.',
+  },
+};
