@@ -1,7 +1,7 @@
 import { useMemberData } from '@/hooks/use-account';
 
 /** A class that was closed earlier than this starts from the beginning. */
-const MIN_RESUME_SECONDS = 5;
+export const MIN_RESUME_SECONDS = 5;
 
 /** Returns the saved position in seconds, or 0. */
 export function useResumePosition(classId: number): number {

@@ -1,6 +1,8 @@
 import type { Chapter } from '@/lib/api/generated';
 
-export type ChapterRange = Chapter & { endSeconds: number };
+type TimeRange = { startSeconds: number; endSeconds: number };
+
+export type ChapterRange = Chapter & TimeRange;
 
 /** Gives each chapter its end, and drops those that start at or after `durationSeconds`. */
 export function listChapterRanges(chapters: Chapter[], durationSeconds: number): ChapterRange[] {
@@ -12,6 +14,15 @@ export function listChapterRanges(chapters: Chapter[], durationSeconds: number):
     }));
 }
 
+/** Divides the whole duration at each chapter's start. Without chapters there is one segment. */
+export function listSegments(chapters: Chapter[], durationSeconds: number): TimeRange[] {
+  const starts = [...new Set([0, ...chapters.map(({ startSeconds }) => startSeconds)])];
+  return starts.map((startSeconds, index) => ({
+    startSeconds,
+    endSeconds: starts[index + 1] ?? durationSeconds,
+  }));
+}
+
 /** Returns the index of the chapter at `positionSeconds`, or -1 if none has started. */
 export function findChapterIndex(chapters: Chapter[], positionSeconds: number): number {
   return chapters.filter(({ startSeconds }) => startSeconds <= positionSeconds).length - 1;
@@ -19,7 +30,7 @@ export function findChapterIndex(chapters: Chapter[], positionSeconds: number): 
 
 /** Returns how much of `range` lies before `positionSeconds`, from 0 to 1. */
 export function getElapsedFraction(
-  { startSeconds, endSeconds }: Pick<ChapterRange, 'startSeconds' | 'endSeconds'>,
+  { startSeconds, endSeconds }: TimeRange,
   positionSeconds: number,
 ): number {
   if (positionSeconds >= endSeconds) return 1;

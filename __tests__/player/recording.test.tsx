@@ -1,0 +1,158 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { playForSeconds, renderLauncher, startPlayback } from '@/__tests__/player/render-player';
+import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
+import { mockPlayableClass, pressButton } from '@/__tests__/support/playback';
+import { TODAY } from '@/__tests__/support/render-screen';
+
+const plan = buildPlan([buildSession('monday', TODAY), buildSession('friday', '2027-01-15')]);
+
+async function renderWithPosition(positionSeconds = 0) {
+  const playbackPositions = [{ classId: 1, positionSeconds, updatedAt: '2027-01-10T12:00:00Z' }];
+  const result = await renderLauncher({ snapshot: buildSnapshot({ plan, playbackPositions }) });
+  return {
+    ...result,
+    getSavedSeconds: () => result.getMemberData().playbackPositions[0].positionSeconds,
+    listStatuses: () =>
+      Object.fromEntries(
+        result.getMemberData().plan.sessions.map(({ id, status }) => [id, status]),
+      ),
+  };
+}
+
+beforeEach(() => void mockPlayableClass());
+afterEach(() => focusManager.setFocused(undefined));
+
+describe('completion', () => {
+  it('logs nothing before 90% of the media’s own duration', async () => {
+    const { getMemberData } = await renderWithPosition();
+    await startPlayback('Start class', 2000);
+    await playForSeconds(1799);
+    expect(getMemberData().workoutLogs).toEqual([]);
+  });
+
+  it('completes today’s session at 90% without interrupting the video', async () => {
+    const { listStatuses } = await renderWithPosition(1600);
+    const player = await startPlayback();
+    await playForSeconds(20);
+    expect(listStatuses()).toEqual({ monday: 'done', friday: 'pending' });
+    expect(player).toMatchObject({ playing: true, isReleased: false });
+  });
+
+  it('completes the session that the class was started from', async () => {
+    const { listStatuses } = await renderWithPosition(1600);
+    await startPlayback('Start session');
+    await playForSeconds(20);
+    expect(listStatuses()).toEqual({ monday: 'pending', friday: 'done' });
+  });
+
+  it('logs once when she passes 90% twice and reaches the end', async () => {
+    const { getMemberData } = await renderWithPosition(1600);
+    await startPlayback();
+    await playForSeconds(25);
+    await pressButton('Back 15 seconds');
+    await playForSeconds(200);
+    expect(getMemberData().workoutLogs).toHaveLength(1);
+  });
+
+  it('counts only played time as watched', async () => {
+    const { getMemberData } = await renderWithPosition();
+    await startPlayback();
+    await playForSeconds(40);
+    await pressButton(/Cool-down/);
+    await playForSeconds(120);
+    expect(getMemberData().workoutLogs[0].secondsWatched).toBe(160);
+  });
+
+  it('shows her progress and next session when the class ends', async () => {
+    await renderWithPosition(1600);
+    await startPlayback();
+    await playForSeconds(200);
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+    expect(screen.getByText(/Up next · Fri,? 15 Jan/)).toBeOnTheScreen();
+  });
+
+  it('asks for her mood when she finishes early', async () => {
+    const { getMemberData } = await renderWithPosition(1600);
+    await startPlayback();
+    await playForSeconds(20);
+    await pressButton('Finish class');
+    await userEvent.press(screen.getByRole('radio', { name: 'Great' }));
+    expect(getMemberData().mood).toMatchObject([{ date: TODAY, score: 5 }]);
+  });
+});
+
+describe('saved position', () => {
+  it('is where the class resumes', async () => {
+    await renderWithPosition(300);
+    expect((await startPlayback()).currentTime).toBe(300);
+  });
+
+  it('is saved after every 30 seconds of playback', async () => {
+    const { getSavedSeconds } = await renderWithPosition();
+    await startPlayback();
+    await playForSeconds(75);
+    expect(getSavedSeconds()).toBe(60);
+  });
+
+  it('is saved on pause', async () => {
+    const { getSavedSeconds } = await renderWithPosition();
+    await startPlayback();
+    await playForSeconds(12);
+    await pressButton('Pause');
+    expect(getSavedSeconds()).toBe(12);
+  });
+
+  it('is saved when the app goes to the background', async () => {
+    const { getSavedSeconds } = await renderWithPosition();
+    await startPlayback();
+    await playForSeconds(12);
+    await act(async () => focusManager.setFocused(false));
+    expect(getSavedSeconds()).toBe(12);
+  });
+
+  it.each(['Close player', 'Start another class'])('is saved after "%s"', async (name) => {
+    const { getSavedSeconds } = await renderWithPosition();
+    await startPlayback();
+    await playForSeconds(12);
+    await pressButton('Minimise player');
+    await pressButton(name);
+    expect(getSavedSeconds()).toBe(12);
+  });
+
+  it('is not written when nothing was played', async () => {
+    const { account } = await renderWithPosition(300);
+    await startPlayback();
+    await pressButton('Pause');
+    expect(account.memberStore.getState().outbox).toEqual([]);
+  });
+
+  it('returns to the start once the class is completed', async () => {
+    const { getSavedSeconds } = await renderWithPosition(1600);
+    await startPlayback();
+    await playForSeconds(60);
+    await pressButton('Pause');
+    expect(getSavedSeconds()).toBe(0);
+  });
+
+  it('is 22:00 here and on the server after she plays offline from 05:00', async () => {
+    const { account } = await renderWithPosition(300);
+    apiMock.onPut('/playback-positions/1').networkError();
+    await startPlayback();
+    await playForSeconds(17 * 60);
+    await pressButton('Minimise player');
+    await pressButton('Close player');
+    expect((await startPlayback()).currentTime).toBe(22 * 60);
+
+    apiMock.resetHistory();
+    apiMock
+      .onPut('/playback-positions/1')
+      .reply(({ data }) => [200, { classId: 1, ...JSON.parse(data) }]);
+    await act(account.syncLoop.syncNow);
+    expect(listRequestBodies('put', '/playback-positions')).toMatchObject([
+      { positionSeconds: 22 * 60 },
+    ]);
+  });
+});

@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/hooks/use-account';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDownloadQueue } from '@/hooks/use-downloads';
+import { usePlaybackSession, type PlaybackSession } from '@/hooks/use-playback-session';
+import { SubscriptionRequiredError, type PlaybackRequest } from '@/lib/player/playback-source';
+import { closePlayer, showCompletionSummary, usePlayer } from '@/lib/player/player-store';
+import { loadPreferredSource } from '@/lib/player/source-loader';
+
+/** Connects a playback session to downloads, the Paywall and the completion summary. */
+export function usePlayerSession(request: PlaybackRequest): PlaybackSession {
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const { findLocalSource } = useDownloadQueue();
+  const session = usePlaybackSession(request, () =>
+    loadPreferredSource(request, account, findLocalSource),
+  );
+  const isExpanded = usePlayer((player) => player.isExpanded);
+  const hasEnded = useStore(session.store, ({ status }) => status === 'ended');
+  const isRefused = useStore(
+    session.store,
+    ({ error }) => error instanceof SubscriptionRequiredError,
+  );
+
+  // A new request for the open class continues it on the same player.
+  const continuePlayback = useEffectEvent(({ startSeconds }: PlaybackRequest) => {
+    if (startSeconds !== undefined) session.seekTo(startSeconds);
+    if (session.store.getState().status === 'failed') void session.loadVideo();
+    else session.setPaused(false);
+  });
+  useEffect(() => continuePlayback(request), [request]);
+
+  useEffect(() => {
+    // A class that ends in the mini player waits there, instead of covering the screen in use.
+    if (hasEnded && isExpanded && !request.isPreview) showCompletionSummary(request.classItem);
+  }, [hasEnded, isExpanded, request]);
+
+  useEffect(() => {
+    if (!isRefused) return;
+    closePlayer();
+    navigation.navigate('Paywall');
+  }, [isRefused, navigation]);
+
+  return session;
+}
