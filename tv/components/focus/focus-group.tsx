@@ -1,0 +1,15 @@
+import { FocusContext, useFocusable } from '@noriginmedia/norigin-spatial-navigation';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+type Props = ViewProps & { focusKey?: string };
+
+/** Controls that the arrows treat as one region. It remembers which of them had the focus. */
+export function FocusGroup({ focusKey, ...props }: Props): ReactNode {
+  const { ref, focusKey: groupKey } = useFocusable({ focusKey });
+  return (
+    <FocusContext value={groupKey}>
+      <View ref={ref} {...props} />
+    </FocusContext>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/stack';
+import { SplitScreen } from '@/tv/components/ui/split-screen';
+import { StepList } from '@/tv/components/ui/step-list';
+import { TvButton } from '@/tv/components/ui/tv-button';
+import { usePeriodicSync } from '@/tv/hooks/use-periodic-sync';
+
+const PURCHASE_POLL_INTERVAL_MS = 5000;
+
+/** Shown instead of a class until she subscribes, which only the phone can do. */
+export function MembershipScreen({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  usePeriodicSync(PURCHASE_POLL_INTERVAL_MS);
+  return (
+    <SplitScreen title={t('tv.membership.title')} onBack={onClose}>
+      <StepList
+        steps={[t('tv.openOnPhone'), t('tv.membership.goToProfile'), t('tv.membership.wait')]}
+      />
+      <Row>
+        <TvButton label={t('tv.membership.keepBrowsing')} onPress={onClose} />
+      </Row>
+    </SplitScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactNode } from 'react';
+
+import { darkTheme } from '@/constants/theme';
+import { useMemberState } from '@/hooks/use-account';
+import { usePlanAdvancement } from '@/hooks/use-plan-advancement';
+import { answerConfirmation } from '@/lib/feedback/confirmation';
+import { usePeriodicSync } from '@/tv/hooks/use-periodic-sync';
+import type { TvRoutes } from '@/tv/lib/routes';
+import { ClassDetailScreen } from '@/tv/screens/class-detail-screen';
+import { FirstSyncScreen } from '@/tv/screens/first-sync-screen';
+import { HomeScreen } from '@/tv/screens/home-screen';
+import { PlayerScreen } from '@/tv/screens/player-screen';
+
+const SYNC_INTERVAL_MS = 30_000;
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: darkTheme.colors.screenBackground },
+};
+
+const Stack = createNativeStackNavigator<TvRoutes>();
+
+function TvNavigator(): ReactNode {
+  usePlanAdvancement();
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function SignedInApp(): ReactNode {
+  const hasSnapshot = useMemberState((state) => state.snapshot !== null);
+  usePeriodicSync(SYNC_INTERVAL_MS);
+  // A revocation dismisses any open dialog.
+  useEffect(() => () => answerConfirmation(false), []);
+  return hasSnapshot ? <TvNavigator /> : <FirstSyncScreen />;
+}
