@@ -4,13 +4,15 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Row } from '@/components/ui/stack';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
-import { radii, typography } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { CODE_LENGTH, normalizeCode } from '@/lib/pairing/validation';
 
 const CELL_HEIGHT = 64;
 // iOS sends no touches to a view whose opacity is 0.01 or less, which would disable pasting.
 const INPUT_OPACITY = 0.02;
+// The hidden text is this narrow so that a tap on any cell puts the caret after it.
+const INPUT_FONT_SIZE = 1;
 
 type Props = {
   value: string;
@@ -72,6 +74,7 @@ export function CodeInput({
         autoCorrect={false}
         spellCheck={false}
         caretHidden
+        selectTextOnFocus={value.length === CODE_LENGTH}
         enterKeyHint="done"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
@@ -99,5 +102,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   activeCell: { borderWidth: 2, borderColor: colors.brandText },
   invalidCell: { borderWidth: 2, borderColor: colors.statusErrorText },
   disabledCell: { borderWidth: 0, backgroundColor: colors.controlBackground },
-  input: { opacity: INPUT_OPACITY, color: colors.transparent, fontSize: typography.label.fontSize },
+  input: { opacity: INPUT_OPACITY, color: colors.transparent, fontSize: INPUT_FONT_SIZE },
 }));
