@@ -3,11 +3,16 @@
 import asyncio
 import re
 from collections import defaultdict
+from collections.abc import Iterator
+from functools import cache
+from itertools import count, islice
 from math import ceil
 from pathlib import Path
+from typing import Any
 from uuid import uuid4
 
 import av
+from av.container import InputContainer
 from fastapi import Response
 
 from dev.seed.content import ART_DIRECTORY
@@ -18,7 +23,6 @@ from ritma.media.video_storage import (
     get_video_directory,
 )
 
-CLIP_SECONDS = 10
 PREVIEW_SECONDS = 30
 CLIP_PATHS = {path.stem: path for path in (ART_DIRECTORY / "clips").glob("*.mp4")}
 SAMPLE_KEY_PATTERN = re.compile(rf"sample-(?P<clip>{'|'.join(CLIP_PATHS)})-(?P<minutes>\d\d)")
@@ -28,9 +32,28 @@ def build_sample_key(clip_name: str, duration_min: int) -> str:
     return f"sample-{clip_name}-{duration_min}"
 
 
+@cache
+def read_bytes_per_second(clip_path: Path) -> float:
+    with av.open(clip_path) as clip:
+        return clip.bit_rate / 8
+
+
 def estimate_size_mb(clip_name: str, duration_min: int) -> int:
-    repeat_count = duration_min * 60 / CLIP_SECONDS
-    return ceil(CLIP_PATHS[clip_name].stat().st_size * repeat_count / 1_000_000)
+    return ceil(read_bytes_per_second(CLIP_PATHS[clip_name]) * duration_min * 60 / 1_000_000)
+
+
+def loop_packets(clip: InputContainer) -> Iterator[av.Packet[Any]]:
+    """Yield the clip's video packets endlessly, with increasing timestamps."""
+    stream = clip.streams.video[0]
+    for timestamp_offset in count(step=stream.duration or 1):
+        clip.seek(0)
+        for packet in clip.demux(stream):
+            # The demuxer ends with an empty packet that has no timestamps.
+            if packet.dts is None or packet.pts is None:
+                break
+            packet.dts += timestamp_offset
+            packet.pts += timestamp_offset
+            yield packet
 
 
 def repeat_clip(clip_path: Path, output_path: Path, duration_seconds: int) -> None:
@@ -42,15 +65,10 @@ def repeat_clip(clip_path: Path, output_path: Path, duration_seconds: int) -> No
     ):
         input_stream = clip.streams.video[0]
         output_stream = output.add_stream_from_template(input_stream)
-        for repeat_index in range(duration_seconds // CLIP_SECONDS):
-            timestamp_offset = repeat_index * (input_stream.duration or 0)
-            clip.seek(0)
-            for packet in clip.demux(input_stream):
-                if packet.dts is not None and packet.pts is not None:
-                    packet.dts += timestamp_offset
-                    packet.pts += timestamp_offset
-                    packet.stream = output_stream
-                    output.mux(packet)
+        frame_count = round(duration_seconds * (input_stream.average_rate or 0))
+        for packet in islice(loop_packets(clip), frame_count):
+            packet.stream = output_stream
+            output.mux(packet)
     partial_path.replace(output_path)
 
 

@@ -51,7 +51,8 @@ def test_daily_plan_in_any_one_discipline_relaxes_no_rule(rows):
         ]
 
 
-def test_repeated_clip_has_the_requested_duration(tmp_path):
-    repeat_clip(CLIP_PATHS["yoga"], tmp_path / "video.mp4", 120)
+@pytest.mark.parametrize("clip_name", sorted(CLIP_PATHS))
+def test_repeated_clip_has_the_requested_duration(tmp_path, clip_name):
+    repeat_clip(CLIP_PATHS[clip_name], tmp_path / "video.mp4", 120)
     with av.open(tmp_path / "video.mp4") as video:
         assert video.duration / av.time_base == pytest.approx(120, abs=0.2)
