@@ -2,7 +2,12 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import { API_URL, APP_URL, USES_RUNNING_SERVERS } from './e2e/support/addresses';
+import {
+  API_URL,
+  APP_URL,
+  DATABASE_ENVIRONMENT,
+  USES_RUNNING_SERVERS,
+} from './e2e/support/addresses';
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
@@ -51,7 +56,7 @@ export default defineConfig({
           url: `${API_URL}/health`,
           timeout: 180_000,
           env: {
-            DATABASE_NAME: 'ritma_e2e',
+            ...DATABASE_ENVIRONMENT,
             API_PORT: new URL(API_URL).port,
             API_RELOAD: 'false',
             SMTP_PORT: '8125',

@@ -4,7 +4,7 @@ import { http } from '@/lib/api/http';
 import { useSession } from '@/lib/auth/session';
 import { useConfirmation } from '@/lib/feedback/confirmation';
 import { usePreferences } from '@/lib/preferences/preferences-store';
-import { useStorageHealth } from '@/lib/storage/key-value-storage';
+import { useStorageHealth } from '@/lib/storage/storage-health';
 
 /** Tests use an empty `apiUrl`, so handlers match a path with its query string. */
 export const apiMock = new MockAdapter(http);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { useMemberState } from '@/hooks/use-account';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useStorageHealth } from '@/lib/storage/key-value-storage';
+import { useStorageHealth } from '@/lib/storage/storage-health';
 
 /** Says when her changes cannot reach the server or the device's storage. */
 export function SyncBanner(): ReactNode {

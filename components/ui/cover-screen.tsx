@@ -57,18 +57,22 @@ export function CoverScreen(props: Props): ReactNode {
   const artwork = (
     <View style={[styles.cover, isSideBySide ? styles.pane : { height: coverHeight }]}>
       {cover !== undefined && (
-        <Artwork source={cover} fallback={coverFallback} style={styles.pane} />
+        <>
+          <Artwork source={cover} fallback={coverFallback} style={styles.pane} />
+          <LinearGradient
+            colors={[colors.sheetScrim, colors.transparent]}
+            style={[styles.topEdge, { height: top * 2 }]}
+          />
+        </>
       )}
-      <LinearGradient
-        colors={[colors.sheetScrim, colors.transparent]}
-        style={[styles.topEdge, { height: top * 2 }]}
-      />
     </View>
   );
 
   return (
     <Screen footer={footer}>
-      {isFocused && !hasHeader && !isSideBySide && <StatusBar style="light" />}
+      {isFocused && cover !== undefined && !hasHeader && !isSideBySide && (
+        <StatusBar style="light" />
+      )}
       {hasHeader ? (
         <View style={[styles.topEdge, styles.header, { paddingTop: top }]}>
           <ScreenHeader title={title} left={<IconButton {...dismissProps} />} />

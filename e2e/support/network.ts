@@ -4,6 +4,8 @@ import { API_URL, APP_URL } from '@/e2e/support/addresses';
 
 /** Airplane mode. The app's own files still load, as on a phone, so a reload is a restart. */
 export async function goOffline(page: Page) {
+  // A page that a route served has no IP address, so it needs this to reach the API on loopback.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${APP_URL}/**`, async (route) => {
     const response = await fetch(route.request().url());
     const contentType = response.headers.get('Content-Type') ?? undefined;

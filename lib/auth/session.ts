@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 import type { SessionToken } from '@/lib/api/generated';
 import { configureApi } from '@/lib/api/http';
+import { showError } from '@/lib/feedback/toast';
+import { getWeekStartsOn } from '@/lib/i18n/device-locale';
 import type { Services } from '@/lib/services/services';
 import type { TokenStorage } from '@/lib/services/token-storage';
 import { openStorage, type KeyValueStorage } from '@/lib/storage/key-value-storage';
@@ -30,8 +32,11 @@ let tokenStorage: TokenStorage;
 async function openAccount(session: SessionToken): Promise<void> {
   const storage = openStorage(`account.${session.userId}`);
   const memberStore = await openMemberStore(storage);
-  const account = { ...session, storage, memberStore, syncLoop: createSyncLoop(memberStore) };
-  useSession.setState({ account, wasRevoked: false });
+  const syncLoop = createSyncLoop(memberStore, { getWeekStartsOn, onRefused: showError });
+  useSession.setState({
+    account: { ...session, storage, memberStore, syncLoop },
+    wasRevoked: false,
+  });
 }
 
 async function closeAccount({ wasRevoked }: { wasRevoked: boolean }): Promise<void> {

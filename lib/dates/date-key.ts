@@ -1,14 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar day on the device, as YYYY-MM-DD. Keys sort and compare as strings. */
 export type DateKey = string;
 
 export function toDateKey(date: Date): DateKey {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 export function toTimeOfDay(date: Date): string {
@@ -17,7 +17,7 @@ export function toTimeOfDay(date: Date): string {
 
 /** Returns the instant of `time` ("HH:mm") on `date` in the device's time zone. */
 export function toLocalDate(date: DateKey, time = '12:00'): Date {
-  return parseISO(`${date}T${time}`);
+  return new Date(`${date}T${time}:00`);
 }
 
 export function getToday(): DateKey {

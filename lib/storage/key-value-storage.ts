@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
+
+import { recordWriteResult } from '@/lib/storage/storage-health';
 
 export type KeyValueStorage = {
   getItem: (key: string) => Promise<string | null>;
@@ -10,17 +11,6 @@ export type KeyValueStorage = {
   /** Removes every key of the namespace. */
   eraseItems: () => Promise<void>;
 };
-
-export const useStorageHealth = create(() => ({
-  /** Keys whose latest write failed, usually because the device is full. */
-  unsavedKeys: [] as string[],
-  hadUnreadableData: false,
-}));
-
-function recordWriteResult(key: string, isSaved: boolean): void {
-  const otherKeys = useStorageHealth.getState().unsavedKeys.filter((other) => other !== key);
-  useStorageHealth.setState({ unsavedKeys: isSaved ? otherKeys : [...otherKeys, key] });
-}
 
 /** Returns AsyncStorage limited to `namespace`. Failed writes go to `useStorageHealth`. */
 export function openStorage(namespace: string): KeyValueStorage {

@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Entitlement, Snapshot } from '@/lib/api/generated';
-import { useStorageHealth, type KeyValueStorage } from '@/lib/storage/key-value-storage';
+import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+import { useStorageHealth } from '@/lib/storage/storage-health';
 import { applyOperations, OPERATION_TYPES, type Operation } from '@/lib/sync/operations';
 
 const STORE_VERSION = 1;

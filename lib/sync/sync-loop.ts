@@ -2,8 +2,6 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { getErrorBody, getErrorStatus } from '@/lib/api/errors';
 import { getSnapshot, type Snapshot } from '@/lib/api/generated';
-import { showError } from '@/lib/feedback/toast';
-import { getWeekStartsOn } from '@/lib/i18n/device-locale';
 import type { MemberStore } from '@/lib/sync/member-store';
 import type { SnapshotUpdate } from '@/lib/sync/operation-handler';
 import { appendOperation, sendOperation, type Operation } from '@/lib/sync/operations';
@@ -32,7 +30,16 @@ function isRefusal(error: unknown): boolean {
   return status === 413 || getErrorBody(error) !== undefined;
 }
 
-export function createSyncLoop(store: MemberStore): SyncLoop {
+type Options = {
+  getWeekStartsOn: () => number;
+  /** Receives the error of an operation that the server refused and that has been dropped. */
+  onRefused: (error: unknown) => void;
+};
+
+export function createSyncLoop(
+  store: MemberStore,
+  { getWeekStartsOn, onRefused }: Options,
+): SyncLoop {
   let activeRun: Promise<unknown> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -45,7 +52,7 @@ export function createSyncLoop(store: MemberStore): SyncLoop {
       update = await sendOperation(operation, snapshot);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      showError(error);
+      onRefused(error);
       needsSnapshot = true;
     }
     store.setState((state) => ({
@@ -58,7 +65,6 @@ export function createSyncLoop(store: MemberStore): SyncLoop {
     needsSnapshot = false;
     const previous = store.getState().snapshot;
     const { data } = await getSnapshot({ query: { weekStartsOn: getWeekStartsOn() } });
-    if (!data.profile) throw new Error('GET /sync returned a body that is not a snapshot.');
     if (store.getState().snapshot !== previous) {
       // A purchase changed the snapshot during the request, so the response may be outdated.
       needsSnapshot = true;

@@ -1,0 +1,113 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { buildSnapshot } from '@/__tests__/support/builders';
+import { createTestServices } from '@/__tests__/support/services';
+import { App } from '@/app/app';
+import { clearLinkAttempt } from '@/lib/auth/email-link';
+
+const LINK = 'https://api.ritma.test/sign-in?language=en&token=abc-123';
+
+async function renderApp() {
+  render(<App services={createTestServices()} />);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+async function submitEmail(email) {
+  await userEvent.paste(await screen.findByLabelText('Email address'), email);
+  await userEvent.press(screen.getByRole('button', { name: 'Email me a sign-in link' }));
+}
+
+async function requestLink(email = 'hannah@example.com') {
+  await renderApp();
+  await userEvent.press(await screen.findByRole('checkbox'));
+  await submitEmail(email);
+}
+
+async function openLinkWhileRunning(url) {
+  const listeners = Linking.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener({ url })));
+}
+
+function serveProfile(changes) {
+  const profile = { ...buildSnapshot().profile, ...changes };
+  apiMock.onGet(/^\/sync/).reply(200, buildSnapshot({ profile }));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  clearLinkAttempt();
+  Linking.addEventListener.mockClear().mockReturnValue({ remove: jest.fn() });
+  Linking.getInitialURL.mockResolvedValue(null);
+  apiMock.onPost('/auth/email-link').reply(204);
+  apiMock.onPost('/auth/email-link/verify').reply(200, { token: 'token', userId: 'hannah' });
+  serveProfile({});
+});
+
+it('requires the disclaimer', async () => {
+  await renderApp();
+  await submitEmail('hannah@example.com');
+  expect(screen.getByText('Please tick “I understand” to continue.')).toBeOnTheScreen();
+  expect(apiMock.history.post).toEqual([]);
+});
+
+it('sends the address without surrounding spaces', async () => {
+  await requestLink(' hannah@example.com ');
+  expect(listRequestBodies('post', '/auth/email-link')).toEqual([
+    { email: 'hannah@example.com', language: 'en' },
+  ]);
+});
+
+it('explains a malformed address', async () => {
+  await requestLink('hannah@example');
+  expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+});
+
+it('shows a retry message after a timeout', async () => {
+  apiMock.onPost('/auth/email-link').timeout();
+  await requestLink();
+  expect(screen.getByText(/That’s taking too long/)).toBeOnTheScreen();
+});
+
+it('lets her resend the link after 30 seconds', async () => {
+  await requestLink();
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await userEvent.press(screen.getByRole('button', { name: 'Send it again' }));
+  expect(listRequestBodies('post', '/auth/email-link')).toHaveLength(2);
+});
+
+it('signs in with the link that launched the app', async () => {
+  Linking.getInitialURL.mockResolvedValue(LINK);
+  await renderApp();
+  expect(await screen.findByText('No plan yet')).toBeOnTheScreen();
+});
+
+it.each([LINK, 'ritma://sign-in?token=abc-123'])('signs in with %s while it runs', async (url) => {
+  await requestLink();
+  await openLinkWhileRunning(url);
+  expect(await screen.findByText('No plan yet')).toBeOnTheScreen();
+});
+
+it('sends a new user to the questionnaire', async () => {
+  serveProfile({ goal: null, disclaimerAcceptedAt: null });
+  await requestLink();
+  await openLinkWhileRunning(LINK);
+  expect(await screen.findByText('Step 1 of 5')).toBeOnTheScreen();
+});
+
+it('asks for the disclaimer when a new user opens her link on another device', async () => {
+  serveProfile({ goal: null, disclaimerAcceptedAt: null });
+  Linking.getInitialURL.mockResolvedValue(LINK);
+  await renderApp();
+  expect(await screen.findByText('Your health comes first')).toBeOnTheScreen();
+});
+
+it('shows the server’s message for a used link', async () => {
+  apiMock
+    .onPost('/auth/email-link/verify')
+    .reply(400, { code: 'link_invalid', message: 'Already used.' });
+  Linking.getInitialURL.mockResolvedValue(LINK);
+  await renderApp();
+  expect(await screen.findByText('Already used.')).toBeOnTheScreen();
+});

@@ -1,0 +1,67 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
+import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
+import { QuestionnaireScreen } from '@/app/questionnaire/questionnaire-screen';
+
+const { profile } = buildSnapshot();
+
+async function pressContinue(count) {
+  for (let index = 0; index < count; index += 1) {
+    await userEvent.press(screen.getByRole('button', { name: /^Continue/ }));
+  }
+}
+
+function pressGenerate() {
+  return userEvent.press(screen.getByRole('button', { name: 'Generate my plan' }));
+}
+
+beforeEach(() => {
+  apiMock.onPatch('/profile').reply(200, profile);
+  apiMock.onPost('/plans').reply(409, { code: 'not_enough_classes', message: 'Try fewer days.' });
+});
+
+it('requires at least one discipline', async () => {
+  await renderScreen(QuestionnaireScreen, {
+    snapshot: buildSnapshot({ profile: { ...profile, disciplines: [] } }),
+  });
+  await pressContinue(3);
+  expect(screen.getByText('Pick at least one to continue.')).toBeOnTheScreen();
+});
+
+it('keeps an answer when she goes back', async () => {
+  await renderScreen(QuestionnaireScreen);
+  await userEvent.press(screen.getByRole('radio', { name: /Reduce stress/ }));
+  await pressContinue(1);
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(screen.getByRole('radio', { name: /Reduce stress/ })).toBeChecked();
+});
+
+it('shows the server’s message when no plan can be generated', async () => {
+  await renderScreen(QuestionnaireScreen);
+  await pressContinue(4);
+  await pressGenerate();
+  expect(await screen.findByText('Try fewer days.')).toBeOnTheScreen();
+});
+
+it('retries with the same plan id', async () => {
+  apiMock.onPost('/plans').timeout();
+  await renderScreen(QuestionnaireScreen);
+  await pressContinue(4);
+  await pressGenerate();
+  await screen.findByText(/That’s taking too long/);
+  await pressGenerate();
+  const [first, second] = listRequestBodies('post', '/plans');
+  expect(second).toEqual({ id: first.id, startDate: TODAY });
+});
+
+it('asks before it replaces a plan with pending sessions', async () => {
+  await renderScreen(QuestionnaireScreen, {
+    snapshot: buildSnapshot({ plan: buildPlan([buildSession('a', TODAY)]) }),
+  });
+  await pressContinue(4);
+  await pressGenerate();
+  expect(screen.getByText('Replace your current plan?')).toBeOnTheScreen();
+  expect(apiMock.history.post).toEqual([]);
+});
