@@ -6,7 +6,6 @@ import { AddItemForm } from '@/components/shopping/add-item-form';
 import { AisleList, type AisleListRef } from '@/components/shopping/aisle-list';
 import { ListOptionsSheet } from '@/components/shopping/list-options-sheet';
 import { ShoppingProgress } from '@/components/shopping/shopping-progress';
-import { TextButton } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
@@ -35,7 +34,12 @@ export function ShoppingListScreen(): ReactNode {
 
   const hasRows = rows.length > 0;
   const headerAction = isEditing ? (
-    <TextButton label={t('common.done')} onPress={() => setIsEditing(false)} />
+    <IconButton
+      icon="checkmark"
+      color="brandText"
+      label={t('common.done')}
+      onPress={() => setIsEditing(false)}
+    />
   ) : (
     hasRows && (
       <IconButton icon="ellipsis-horizontal" label={t('shopping.options')} onPress={openOptions} />

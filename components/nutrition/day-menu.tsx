@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RecipeMetadata } from '@/components/nutrition/recipe-metadata';
-import { Artwork } from '@/components/ui/artwork';
+import { RecipeThumbnail } from '@/components/nutrition/recipe-thumbnail';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -34,7 +34,7 @@ function MealCard({ meal: { slot, recipe } }: { meal: MenuMeal }): ReactNode {
   return (
     <Touchable onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}>
       <Card style={styles.card}>
-        <Artwork source={recipe.thumbnailUrl} style={[styles.thumbnail, size]} />
+        <RecipeThumbnail recipe={recipe} style={[styles.thumbnail, size]} />
         <Column flex gap="gapLine">
           <Text variant="label">{recipe.title}</Text>
           <RecipeMetadata recipe={recipe} slot={slot} hasEnergy />

@@ -77,6 +77,7 @@ export function RecipeBrowser({ searchText, onCloseSearch }: Props): ReactNode {
     );
   }
 
+  const unfilteredTitleKey = query ? 'nutrition.recipes.all' : 'nutrition.menu.title';
   const header = (
     <Column gap="gapInline">
       <DietChips value={dietTags} onChange={setDietTags} />
@@ -90,7 +91,7 @@ export function RecipeBrowser({ searchText, onCloseSearch }: Props): ReactNode {
       {query && !hasFailed && !isFiltered && searchText === null && <DinnerCard />}
       {!hasFailed && totalCount !== 0 && (
         <SectionHeader
-          title={t(isFiltered ? 'nutrition.recipes.results' : 'nutrition.recipes.all')}
+          title={t(isFiltered ? 'nutrition.recipes.results' : unfilteredTitleKey)}
           detail={totalCount ? t('nutrition.recipes.count', { count: totalCount }) : undefined}
         />
       )}

@@ -21,10 +21,10 @@ export function RecipeFacts({ recipe }: { recipe: RecipeSummary }): ReactNode {
   return (
     <>
       <Row wrap gap="gapInline">
+        <Tag icon="time-outline" label={t('common.minutes', { count: recipe.durationMin })} />
         {listVisibleTags(recipe.dietTags).map((tag) => (
           <Tag key={tag} tone="success" label={t(`nutrition.dietTags.${tag}`)} />
         ))}
-        <Tag icon="time-outline" label={t('common.minutes', { count: recipe.durationMin })} />
       </Row>
       <StatRow stats={stats} />
     </>

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RecipeMetadata } from '@/components/nutrition/recipe-metadata';
-import { Artwork } from '@/components/ui/artwork';
+import { RecipeThumbnail } from '@/components/nutrition/recipe-thumbnail';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { aspectRatios, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ListedRecipe } from '@/lib/nutrition/recipes';
 
@@ -20,7 +20,7 @@ export function RecipeTile({ recipe, children, style }: Props): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })} style={style}>
-      <Artwork source={recipe.thumbnailUrl} style={styles.artwork} />
+      <RecipeThumbnail recipe={recipe} style={styles.artwork} />
       <Text variant="labelMedium" numberOfLines={2}>
         {recipe.title}
       </Text>
@@ -30,9 +30,5 @@ export function RecipeTile({ recipe, children, style }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  artwork: {
-    aspectRatio: aspectRatios.dish,
-    marginBottom: spacing.gapInline,
-    borderRadius: radii.button,
-  },
+  artwork: { marginBottom: spacing.gapInline, borderRadius: radii.button },
 });

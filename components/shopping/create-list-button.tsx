@@ -41,7 +41,7 @@ function HouseholdSheet({ plan, onClose }: { plan: MealPlan; onClose: () => void
       footer={<Button label={t('shopping.createConfirm')} onPress={createList} />}
     >
       <Column gap="gapTight">
-        <Text variant="title">{t('shopping.householdQuestion')}</Text>
+        <Text variant="sectionTitle">{t('shopping.householdQuestion')}</Text>
         <Text>{t('shopping.householdHint', { week: formatWeek(plan.weekStart) })}</Text>
       </Column>
       <Card isPadded>

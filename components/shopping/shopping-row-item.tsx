@@ -31,52 +31,52 @@ export function ShoppingRowItem({ row, isEditing, onToggle, onDelete }: Props): 
     );
   }
 
-  return (
-    <Swipeable
-      overshootRight={false}
-      renderRightActions={renderSwipeAction}
-      childrenContainerStyle={styles.row}
+  const checkbox = (
+    <Touchable
+      role="checkbox"
+      aria-checked={row.checked}
+      aria-label={quantity ? `${name}, ${quantity}` : name}
+      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+      onPress={onToggle}
+      style={styles.checkbox}
     >
-      <Touchable
-        role="checkbox"
-        aria-checked={row.checked}
-        aria-label={quantity ? `${name}, ${quantity}` : name}
-        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && onDelete()
-        }
-        onPress={onToggle}
-        style={styles.checkbox}
-      >
-        <SelectionIndicator shape="checkbox" isSelected={row.checked} />
-        <Row flex wrap align="baseline" style={styles.texts}>
-          <Text color={color} style={[styles.name, row.checked && styles.checkedName]}>
-            {name}
-          </Text>
-          {row.recipeCount > 1 && !row.checked && (
-            <Text variant="bodySmall" color="textSubtle">
-              {t('nutrition.recipes.count', { count: row.recipeCount })}
-            </Text>
-          )}
-        </Row>
-        <Text variant="labelMedium" color={color} style={styles.quantity}>
-          {quantity}
+      <SelectionIndicator shape="checkbox" isSelected={row.checked} />
+      <Row flex wrap align="baseline" style={styles.texts}>
+        <Text color={color} style={[styles.name, row.checked && styles.checkedName]}>
+          {name}
         </Text>
-      </Touchable>
-      {isEditing && (
-        <IconButton
-          icon="trash-outline"
-          color="statusErrorText"
-          label={t('shopping.deleteItem', { name })}
-          onPress={onDelete}
-        />
-      )}
+        {row.recipeCount > 1 && !row.checked && (
+          <Text variant="bodySmall" color="textSubtle">
+            {t('nutrition.recipes.count', { count: row.recipeCount })}
+          </Text>
+        )}
+      </Row>
+      <Text variant="labelMedium" color={color} style={styles.quantity}>
+        {quantity}
+      </Text>
+    </Touchable>
+  );
+
+  return isEditing ? (
+    <Row style={styles.row}>
+      {checkbox}
+      <IconButton
+        icon="trash-outline"
+        color="statusErrorText"
+        label={t('shopping.deleteItem', { name })}
+        onPress={onDelete}
+      />
+    </Row>
+  ) : (
+    <Swipeable overshootRight={false} renderRightActions={renderSwipeAction}>
+      <Row style={styles.row}>{checkbox}</Row>
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.cardBackground },
+  row: { backgroundColor: colors.cardBackground },
   checkbox: {
     flex: 1,
     minHeight: sizes.buttonLarge,
