@@ -1,3 +1,86 @@
 import type { profile as english } from '@/locales/en/profile';
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  name: {
+    add: 'Añade tu nombre',
+    edit: 'Editar el nombre',
+    title: '¿Cómo te llamas?',
+    label: 'Tu nombre',
+    tooLong: 'Usa {{max}} caracteres como máximo.',
+  },
+  classes_one: 'clase',
+  classes_other: 'clases',
+  weekStreak_one: 'semana de racha',
+  weekStreak_other: 'semanas de racha',
+  favourites: 'Favoritas',
+  downloads: 'Descargas',
+  connectTv: 'Conectar la TV',
+  retakeQuestionnaire: 'Repetir el cuestionario',
+  language: 'Idioma',
+  languageName: 'Español',
+  deviceLanguage: 'El de este dispositivo',
+  disclaimer: 'Aviso de salud',
+  terms: 'Términos de uso',
+  privacy: 'Política de privacidad',
+  linkFailed: 'No hemos podido abrir {{url}}.',
+  signedInAs: 'Sesión iniciada como {{email}}',
+  providers: {
+    divider: 'o continúa con',
+    continueWith: 'Continuar con {{name}}',
+    failed: '{{name}} no ha podido iniciar tu sesión. Inténtalo de nuevo o usa tu correo.',
+  },
+  signOut: {
+    title: '¿Cerrar la sesión?',
+    unsentChanges_one:
+      '{{count}} cambio aún no ha llegado a tu cuenta y se perderá. Conéctate antes a internet para conservarlo.',
+    unsentChanges_other:
+      '{{count}} cambios aún no han llegado a tu cuenta y se perderán. Conéctate antes a internet para conservarlos.',
+    downloads: 'Tus descargas se eliminarán de este dispositivo.',
+    confirm: 'Cerrar de todos modos',
+    cancel: 'Mantener la sesión',
+  },
+  devices: {
+    title: 'Tus dispositivos',
+    hint: 'Quita los dispositivos que ya no uses o que no reconozcas.',
+    onlyOne: 'Solo has iniciado sesión en este dispositivo.',
+    kinds: { mobile: 'Móvil o tableta', tv: 'TV' },
+    current: 'Este dispositivo',
+    usedToday: 'Usado hoy',
+    lastUsed: 'Último uso: {{date}}',
+    revoke: 'Quitar {{name}}',
+    revokeTitle: '¿Quitar {{name}}?',
+    revokeMessage: 'Se cerrará tu sesión en ese dispositivo. Podrás volver a iniciarla más tarde.',
+    revokeConfirm: 'Quitar dispositivo',
+    revoked: 'Sesión cerrada en {{name}}.',
+    loadFailed: 'No hemos podido cargar tus dispositivos',
+  },
+  deletion: {
+    title: 'Eliminar cuenta',
+    headline: 'Antes de irte',
+    introduction: 'Al eliminar tu cuenta se borran para siempre:',
+    items: {
+      profile: 'Tu perfil y tu plan',
+      history: 'Tu historial de clases, agua y ánimo',
+      lists: 'Tus favoritas y tu lista de la compra',
+      downloads: 'Las descargas y los recordatorios de este dispositivo',
+    },
+    signOutNote: 'Se cerrará tu sesión en todos tus móviles, tabletas y televisores.',
+    billingTitle: 'Esto no cancela tu suscripción.',
+    billingMessage: 'Cancélala antes en {{store}} o se te seguirá cobrando.',
+    confirmTitle: '¿Eliminar tu cuenta?',
+    confirmMessage: 'No se puede deshacer y no podremos recuperar tus datos.',
+    confirm: 'Eliminar para siempre',
+    cancel: 'Conservar mi cuenta',
+    deleted: 'Hemos eliminado tu cuenta.',
+    unconfirmed:
+      'Tu sesión se cerró antes de confirmar la eliminación. Inicia sesión para comprobarlo.',
+  },
+  crash: {
+    title: 'Algo ha fallado',
+    message: 'Lo sentimos. Tu plan y tu progreso están a salvo.',
+    repeatedTitle: 'Ha vuelto a pasar',
+    repeatedMessage:
+      'Puede que los datos de este dispositivo estén dañados. Podemos cargar una copia nueva desde tu cuenta.',
+    reload: 'Recargar mis datos',
+  },
+};

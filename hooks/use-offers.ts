@@ -1,0 +1,16 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '@/hooks/use-services';
+import type { Offer } from '@/lib/services/billing';
+
+/** Loads the store's offers. A member who changes her term gets no trial. */
+export function useOffers({ isMember }: { isMember: boolean }): UseQueryResult<Offer[]> {
+  const { billing } = useServices();
+  return useQuery({
+    queryKey: ['offers'],
+    queryFn: billing.getOffers,
+    select: (offers) => (isMember ? offers.map((offer) => ({ ...offer, trial: null })) : offers),
+    // A purchase changes her eligibility for a trial, so offers are not kept between visits.
+    gcTime: 0,
+  });
+}

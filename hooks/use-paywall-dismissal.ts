@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAccount } from '@/hooks/use-account';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { isEntitled } from '@/lib/billing/access';
+import type { MemberState } from '@/lib/sync/member-store';
+
+function hasEntitlement({ snapshot }: MemberState): boolean {
+  return snapshot !== null && isEntitled(snapshot.entitlement);
+}
+
+/**
+ * Returns a function that closes the Paywall. It also closes when she becomes a member in another
+ * way, such as an approved pending purchase or a purchase on another device.
+ */
+export function usePaywallDismissal(): () => void {
+  const navigation = useAppNavigation();
+  const { memberStore, syncLoop } = useAccount();
+
+  function closePaywall(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const handleMembershipStart = useEffectEvent(closePaywall);
+  useEffect(() => {
+    syncLoop.syncInBackground();
+    return memberStore.subscribe((state, previousState) => {
+      if (hasEntitlement(state) && !hasEntitlement(previousState)) handleMembershipStart();
+    });
+  }, [memberStore, syncLoop]);
+
+  return closePaywall;
+}
