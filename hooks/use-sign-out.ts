@@ -1,6 +1,10 @@
-import { endSession } from '@/lib/auth/session';
+import { useAccount } from '@/hooks/use-account';
+import { useServices } from '@/hooks/use-services';
+import { requestSignOut } from '@/lib/profile/sign-out';
 
-// PLACEHOLDER. Must work before the first snapshot, outside any navigator and DownloadsProvider.
-export function useSignOut(): () => Promise<void> {
-  return endSession;
+/** Needs no snapshot, navigator or `DownloadsProvider`, so the caller supplies `hasDownloads`. */
+export function useSignOut(options?: { hasDownloads: boolean }): () => Promise<void> {
+  const account = useAccount();
+  const services = useServices();
+  return () => requestSignOut(account, services, options);
 }

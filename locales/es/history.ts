@@ -1,3 +1,34 @@
 import type { history as english } from '@/locales/en/history';
 
-export const history: typeof english = {};
+export const history: typeof english = {
+  title: 'Historial',
+  tabs: { overview: 'Resumen', classes: 'Clases' },
+  minutes: 'minutos',
+  recentClasses_zero: 'Ninguna clase en las últimas {{weekCount}} semanas',
+  recentClasses_one: '{{count}} clase en las últimas {{weekCount}} semanas',
+  recentClasses_other: '{{count}} clases en las últimas {{weekCount}} semanas',
+  weekDescription: 'Semana del {{date}}: {{minutes}} minutos',
+  streak_one: 'Racha de {{count}} semana',
+  streak_other: 'Racha de {{count}} semanas',
+  streakSince: 'Una clase cada semana desde el {{date}}',
+  noStreak: 'Empieza una racha',
+  noStreakHint: 'Basta con una clase a la semana',
+  moodTitle: 'Ánimo, últimos 7 días',
+  moods: {
+    drained: 'Muy bajo',
+    low: 'Más bien bajo',
+    okay: 'Normal',
+    good: 'Bueno',
+    great: 'Muy bueno',
+  },
+  waterTitle: 'Agua, últimos 7 días',
+  litresPerDay_one: '{{litres}} litro al día',
+  litresPerDay_other: '{{litres}} litros al día',
+  nothingLogged: 'Sin registros',
+  coaches: 'Tus entrenadoras',
+  seeFewer: 'Ver menos',
+  emptyTitle: 'Aún no hay clases',
+  emptyMessage: 'Aquí verás todas las clases que termines.',
+  findClass: 'Buscar una clase',
+  loadOlder: 'Ver clases anteriores',
+};

@@ -1,0 +1,47 @@
+import { signOut } from '@/lib/api/generated';
+import { endSession, type Account } from '@/lib/auth/session';
+import { requestConfirmation } from '@/lib/feedback/confirmation';
+import { i18n } from '@/lib/i18n/i18n';
+import { usePreferences } from '@/lib/preferences/preferences-store';
+import type { Services } from '@/lib/services/services';
+
+/** Ends the session and erases the account from this device. A failed step does not stop the rest. */
+export async function eraseLocalAccount(account: Account, services: Services): Promise<void> {
+  const { downloadStorage, notifier, reportError } = services;
+  // The session ends first, so that no screen or download writes after the erasure.
+  await endSession().catch(reportError);
+  usePreferences.setState(usePreferences.getInitialState());
+  await Promise.all([
+    // `endSession` erases nothing if a 401 has already closed the account.
+    account.storage.eraseItems().catch(reportError),
+    notifier.cancel().catch(reportError),
+    downloadStorage.deleteAccountFiles(account.userId).catch(reportError),
+  ]);
+}
+
+/** Signs out, after asking if that would lose unsent changes or downloads. It works offline. */
+export async function requestSignOut(
+  account: Account,
+  services: Services,
+  { hasDownloads = false } = {},
+): Promise<void> {
+  const unsentCount = account.memberStore.getState().outbox.length;
+  const warnings = [
+    unsentCount > 0 && i18n.t('profile.signOut.unsentChanges', { count: unsentCount }),
+    hasDownloads && i18n.t('profile.signOut.downloads'),
+  ].filter(Boolean);
+  const isConfirmed =
+    warnings.length === 0 ||
+    (await requestConfirmation({
+      title: i18n.t('profile.signOut.title'),
+      message: warnings.join(' '),
+      confirmLabel: i18n.t('profile.signOut.confirm'),
+      cancelLabel: i18n.t('profile.signOut.cancel'),
+      isDestructive: true,
+    }));
+  if (!isConfirmed) return;
+
+  // If the revocation fails, the token stays in her list of devices, where she can revoke it.
+  signOut({ auth: account.token }).catch(() => undefined);
+  await eraseLocalAccount(account, services);
+}
