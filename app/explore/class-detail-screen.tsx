@@ -6,12 +6,13 @@ import { ChapterList } from '@/components/explore/chapter-list';
 import { ClassActions } from '@/components/explore/class-actions';
 import { ClassTags } from '@/components/explore/class-tags';
 import { CoachRow } from '@/components/explore/coach-row';
-import { DetailFallback, InlineLoadError } from '@/components/explore/detail-states';
 import { EquipmentRow } from '@/components/explore/equipment-row';
 import { PlayButtons } from '@/components/explore/play-buttons';
 import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/card';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { InlineLoadError } from '@/components/ui/inline-load-error';
+import { PendingDetail } from '@/components/ui/pending-detail';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { disciplineArtwork } from '@/constants/artwork';
@@ -29,10 +30,11 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactN
   const { classItem, detail, query } = useKnownClass(classId);
   if (!classItem) {
     return (
-      <DetailFallback
+      <PendingDetail
         title={t('explore.detail.title')}
         errorTitle={t('explore.detail.loadError')}
-        query={query}
+        error={query.error}
+        onRetry={query.refetch}
       />
     );
   }
@@ -44,7 +46,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactN
         <Banner tone="warning" icon="cloud-offline-outline" message={t('explore.detail.offline')} />
       );
     }
-    if (query.isError) return <InlineLoadError query={query} />;
+    if (query.isError) return <InlineLoadError error={query.error} onRetry={query.refetch} />;
     return (
       <SkeletonGroup style={styles.skeleton}>
         <Skeleton />

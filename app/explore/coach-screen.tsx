@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClassCarousel } from '@/components/explore/class-carousel';
-import { DetailFallback } from '@/components/explore/detail-states';
 import { CoverScreen } from '@/components/ui/cover-screen';
 import { Icon } from '@/components/ui/icon';
+import { PendingDetail } from '@/components/ui/pending-detail';
 import { Row } from '@/components/ui/stack';
 import { StatRow } from '@/components/ui/stat-row';
 import { Tag } from '@/components/ui/tag';
@@ -29,10 +29,11 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactNode {
   );
   if (!query.data) {
     return (
-      <DetailFallback
+      <PendingDetail
         title={t('explore.coach.title')}
         errorTitle={t('explore.coach.loadError')}
-        query={query}
+        error={query.error}
+        onRetry={query.refetch}
       />
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ClassBrowser } from '@/components/explore/class-browser';
-import { ClassCarousel } from '@/components/explore/class-carousel';
+import { CAROUSEL_CLASS_COUNT, ClassCarousel } from '@/components/explore/class-carousel';
 import { ProgramCarousel } from '@/components/programs/program-carousel';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useClassList } from '@/hooks/use-catalogue';
 import { useDownloadedClasses } from '@/hooks/use-downloads';
 import { useToday } from '@/hooks/use-today';
 import { getNewClassCutoff } from '@/lib/explore/filters';
@@ -20,6 +21,7 @@ export function ExploreScreen(): ReactNode {
   const navigation = useAppNavigation();
   const downloadedClasses = useDownloadedClasses();
   const publishedAfter = getNewClassCutoff(useToday());
+  const { data: newClasses } = useClassList({ publishedAfter });
   const openDownloads = (): void => navigation.navigate('Downloads');
 
   const header = (
@@ -50,6 +52,7 @@ export function ExploreScreen(): ReactNode {
             <ClassCarousel title={t('explore.newThisWeek')} publishedAfter={publishedAfter} />
           </Column>
         }
+        highlightedClasses={newClasses?.slice(0, CAROUSEL_CLASS_COUNT)}
         offlineClasses={downloadedClasses}
         offlineText={t('explore.offline', { returnObjects: true })}
         errorAction={{ label: t('explore.goToDownloads'), onPress: openDownloads }}

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DetailFallback, InlineLoadError } from '@/components/explore/detail-states';
 import { AddProgramButton } from '@/components/programs/add-program-button';
 import { ProgramWeeks } from '@/components/programs/program-weeks';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { InlineLoadError } from '@/components/ui/inline-load-error';
+import { PendingDetail } from '@/components/ui/pending-detail';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
@@ -25,15 +26,16 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
   const program = query.data ?? findCachedProgram(queryClient, programId);
   if (!program) {
     return (
-      <DetailFallback
+      <PendingDetail
         title={t('programs.detailTitle')}
         errorTitle={t('programs.detailError')}
-        query={query}
+        error={query.error}
+        onRetry={query.refetch}
       />
     );
   }
 
-  const { title, description, disciplineId, place, level, weeks, sessionCount } = program;
+  const { title, description, disciplineId, place, level, weeks } = program;
   return (
     <CoverScreen
       title={title}
@@ -48,12 +50,11 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
         <Tag discipline={disciplineId} label={t(`classes.disciplines.${disciplineId}`)} />
         <Tag label={t(`classes.places.${place}`)} />
         <Tag label={t('programs.weekCount', { count: weeks })} />
-        <Tag label={t('common.classCount', { count: sessionCount })} />
         <Tag label={t(`classes.levels.${level}`)} />
       </Row>
       <Text>{description}</Text>
       {query.data && <ProgramWeeks program={query.data} />}
-      {query.isLoadingError && <InlineLoadError query={query} />}
+      {query.isLoadingError && <InlineLoadError error={query.error} onRetry={query.refetch} />}
       {query.isPending && (
         <SkeletonGroup>
           <Skeleton style={styles.skeletonRow} />

@@ -33,6 +33,8 @@ type Props = {
   title?: string;
   /** Precedes `title`. Both are hidden in the empty and error states. */
   header?: ReactNode;
+  /** The classes that `header` shows, which the grid does not repeat. */
+  headerClasses?: ClassItem[];
   /** Replaces the default empty state. */
   emptyState?: ReactNode;
   errorAction?: { label: string; onPress: () => void };
@@ -41,13 +43,14 @@ type Props = {
 
 /** The server's classes that match `query`, page by page. */
 export function CatalogueGrid(props: Props): ReactNode {
-  const { query, title, header, emptyState, errorAction, onSelect } = props;
+  const { query, title, header, headerClasses, emptyState, errorAction, onSelect } = props;
   const { t } = useTranslation();
   const classList = useClassList(query);
   const { data, isLoadingError, isPlaceholderData } = classList;
   // The previous query's empty result would read as the answer to this one.
   const classes = isPlaceholderData && data?.length === 0 ? undefined : data;
   const isEmpty = isLoadingError || classes?.length === 0;
+  const headerIds = new Set(headerClasses?.map(({ id }) => id));
 
   const loadError = (
     <LoadError
@@ -66,7 +69,7 @@ export function CatalogueGrid(props: Props): ReactNode {
   );
   return (
     <PagedGrid
-      items={isEmpty ? [] : classes}
+      items={isEmpty ? [] : classes?.filter(({ id }) => !headerIds.has(id))}
       query={classList}
       resetKey={JSON.stringify(query)}
       header={
@@ -80,7 +83,7 @@ export function CatalogueGrid(props: Props): ReactNode {
       renderTile={(classItem) => (
         <ClassTile classItem={classItem} onPress={() => onSelect(classItem)} />
       )}
-      emptyState={isLoadingError ? loadError : noClasses}
+      emptyState={isLoadingError ? loadError : isEmpty && noClasses}
     />
   );
 }

@@ -21,6 +21,8 @@ import { searchOfflineClasses } from '@/lib/explore/offline-search';
 type Props = {
   /** Shown above the grid until she searches or filters. */
   highlights?: ReactNode;
+  /** The classes that `highlights` shows, which the grid does not repeat. */
+  highlightedClasses?: ClassItem[];
   /** Searched instead of the catalogue while the device is offline. */
   offlineClasses: ClassItem[];
   offlineText: { banner: string; emptyTitle: string; emptyMessage: string };
@@ -30,7 +32,8 @@ type Props = {
 
 /** Search, filters and their results, for Explore and for the class picker. */
 export function ClassBrowser(props: Props): ReactNode {
-  const { highlights, offlineClasses, offlineText, errorAction, onSelect } = props;
+  const { highlights, highlightedClasses, offlineClasses, offlineText, errorAction, onSelect } =
+    props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [inputText, setInputText] = useState('');
@@ -89,6 +92,7 @@ export function ClassBrowser(props: Props): ReactNode {
           query={{ ...filters, q: searchText }}
           title={t(isSearching ? 'explore.results' : 'explore.allClasses')}
           header={isSearching ? summary : highlights}
+          headerClasses={isSearching ? undefined : highlightedClasses}
           emptyState={isSearching ? noResults : undefined}
           errorAction={errorAction}
           onSelect={selectClass}

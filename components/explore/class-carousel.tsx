@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { ClassTile } from '@/components/classes/class-tile';
 import { HorizontalScroll } from '@/components/ui/horizontal-scroll';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { Column } from '@/components/ui/stack';
-import { aspectRatios } from '@/constants/theme';
+import { SkeletonGroup } from '@/components/ui/skeleton';
+import { TileSkeleton } from '@/components/ui/tile-skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useClassList } from '@/hooks/use-catalogue';
 import { useLayout } from '@/hooks/use-layout';
 import type { DetailRoutes } from '@/lib/navigation/routes';
 
-const MAX_TILE_COUNT = 10;
+export const CAROUSEL_CLASS_COUNT = 10;
 const TILE_WIDTH = { phone: 148, tablet: 200 };
 
 /** A row of the first matching classes. It renders nothing if there are none or the load fails. */
@@ -29,7 +28,7 @@ export function ClassCarousel({ title, ...query }: DetailRoutes['ClassList']): R
     <View>
       <SectionHeader title={title} action={{ label: t('common.seeAll'), onPress: openList }} />
       <HorizontalScroll>
-        {classes?.slice(0, MAX_TILE_COUNT).map((classItem) => (
+        {classes?.slice(0, CAROUSEL_CLASS_COUNT).map((classItem) => (
           <ClassTile
             key={classItem.id}
             classItem={classItem}
@@ -39,12 +38,8 @@ export function ClassCarousel({ title, ...query }: DetailRoutes['ClassList']): R
         ))}
         {!classes && (
           <SkeletonGroup style={styles.skeletonRow}>
-            {Array.from({ length: MAX_TILE_COUNT }, (_, index) => (
-              <Column key={index} gap="gapInline" style={{ width }}>
-                <Skeleton style={styles.skeletonCover} />
-                <Skeleton style={styles.skeletonTitle} />
-                <Skeleton style={styles.skeletonMetadata} />
-              </Column>
+            {Array.from({ length: CAROUSEL_CLASS_COUNT }, (_, index) => (
+              <TileSkeleton key={index} width={width} />
             ))}
           </SkeletonGroup>
         )}
@@ -53,9 +48,4 @@ export function ClassCarousel({ title, ...query }: DetailRoutes['ClassList']): R
   );
 }
 
-const styles = StyleSheet.create({
-  skeletonRow: { flexDirection: 'row' },
-  skeletonCover: { aspectRatio: aspectRatios.cover },
-  skeletonTitle: { width: '80%' },
-  skeletonMetadata: { width: '50%' },
-});
+const styles = StyleSheet.create({ skeletonRow: { flexDirection: 'row' } });

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   },
   // Covers have their subject in the centre, so the offset moves it clear of the caption.
   cover: { position: 'absolute', top: 0, bottom: 0, left: '25%', right: '-22%' },
-  caption: { maxWidth: '60%' },
+  caption: { maxWidth: '58%' },
 });

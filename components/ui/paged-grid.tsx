@@ -2,16 +2,14 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { aspectRatios, spacing } from '@/constants/theme';
+import { InlineLoadError } from '@/components/ui/inline-load-error';
+import { SkeletonGroup } from '@/components/ui/skeleton';
+import { Row } from '@/components/ui/stack';
+import { TileSkeleton } from '@/components/ui/tile-skeleton';
+import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
-import { getErrorMessage } from '@/lib/api/errors';
 
 const MIN_TILE_WIDTH = { phone: 130, tablet: 210 };
 const CELL_INSET = spacing.gapStack / 2;
@@ -60,13 +58,13 @@ export function PagedGrid<Item extends { id: number }>(props: Props<Item>): Reac
   const gridInset = screenInset - CELL_INSET;
   const minCellWidth = minTileWidth * Math.max(1, fontScale) + 2 * CELL_INSET;
   const columnCount = Math.max(1, Math.floor((width - 2 * gridInset) / minCellWidth));
-  const skeleton = { columnCount, aspectRatio: props.skeletonAspectRatio ?? aspectRatios.cover };
+  const skeleton = { columnCount, aspectRatio: props.skeletonAspectRatio };
 
   function renderFooter(): ReactNode {
     if (!items) return <SkeletonTiles {...skeleton} rowCount={FIRST_PAGE_SKELETON_ROWS} />;
     if (items.length === 0) return emptyState;
     if (query?.isFetchNextPageError && !query.isFetching) {
-      return <NextPageError error={query.error} onRetry={() => void query.fetchNextPage()} />;
+      return <InlineLoadError error={query.error} onRetry={query.fetchNextPage} />;
     }
     return query?.hasNextPage && <SkeletonTiles {...skeleton} rowCount={1} />;
   }
@@ -93,7 +91,7 @@ export function PagedGrid<Item extends { id: number }>(props: Props<Item>): Reac
   );
 }
 
-type SkeletonProps = { rowCount: number; columnCount: number; aspectRatio: number };
+type SkeletonProps = { rowCount: number; columnCount: number; aspectRatio?: number };
 
 function SkeletonTiles({ rowCount, columnCount, aspectRatio }: SkeletonProps): ReactNode {
   return (
@@ -101,33 +99,11 @@ function SkeletonTiles({ rowCount, columnCount, aspectRatio }: SkeletonProps): R
       {Array.from({ length: rowCount }, (_row, rowIndex) => (
         <Row key={rowIndex} gap="gapStack">
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
-            <Column key={columnIndex} flex gap="gapInline">
-              <Skeleton style={{ aspectRatio }} />
-              <Skeleton style={styles.skeletonTitle} />
-              <Skeleton style={styles.skeletonMetadata} />
-            </Column>
+            <TileSkeleton key={columnIndex} aspectRatio={aspectRatio} />
           ))}
         </Row>
       ))}
     </SkeletonGroup>
-  );
-}
-
-function NextPageError({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Column align="center" gap="gapStack">
-      <Text role="alert" variant="bodySmall" color="textSubtle" isCentered>
-        {getErrorMessage(error)}
-      </Text>
-      <Button
-        label={t('common.tryAgain')}
-        icon="refresh"
-        variant="tonal"
-        size="small"
-        onPress={onRetry}
-      />
-    </Column>
   );
 }
 
@@ -136,6 +112,4 @@ const styles = StyleSheet.create({
   cell: { paddingHorizontal: CELL_INSET, paddingBottom: spacing.insetCard },
   footer: { flexGrow: 1 },
   skeletonRows: { gap: spacing.insetScreen },
-  skeletonTitle: { width: '80%' },
-  skeletonMetadata: { width: '50%' },
 });

@@ -87,7 +87,7 @@ export const explore = {
     title: 'Favourites',
     remove: 'Remove {{title}} from favourites',
     downloaded: 'Downloaded',
-    offline: 'You’re offline. Only downloaded classes will play.',
+    offline: 'You’re offline. Only downloads will play.',
     emptyTitle: 'No favourites yet',
     emptyMessage: 'Tap the heart on a class you love, and it will be waiting here.',
     browse: 'Browse classes',
