@@ -1,0 +1,30 @@
+import { apiMock } from '@/__tests__/support/api-mock';
+import { buildSnapshot } from '@/__tests__/support/builders';
+import { restoreSession, startSession, useSession } from '@/lib/auth/session';
+import { reloadMemberData } from '@/lib/crashes/data-reload';
+import { plainTokenStorage } from '@/lib/services/plain-token-storage';
+
+let account;
+
+beforeEach(async () => {
+  apiMock.onGet(/^\/sync/).reply(200, buildSnapshot());
+  apiMock.onPatch('/profile').reply(200, buildSnapshot().profile);
+  await restoreSession({ apiUrl: '', tokenStorage: plainTokenStorage });
+  await startSession({ token: 'token', userId: 'hannah' });
+  account = useSession.getState().account;
+});
+
+it('drops a damaged operation and sends the one after it', async () => {
+  const damagedOperation = { type: 'logWorkout', log: null };
+  const nameChange = { type: 'updateProfile', changes: { displayName: 'Han' } };
+  account.memberStore.setState({ outbox: [damagedOperation, nameChange] });
+  await reloadMemberData(account);
+  expect(apiMock.history.post).toHaveLength(0);
+  expect(apiMock.history.patch).toHaveLength(1);
+});
+
+it('removes the stored query cache', async () => {
+  await account.storage.setItem('queries', '{}');
+  await reloadMemberData(account);
+  expect(await account.storage.getItem('queries')).toBeNull();
+});

@@ -1,0 +1,26 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { apiMock } from '@/__tests__/support/api-mock';
+import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
+import { renderScreen } from '@/__tests__/support/render-screen';
+import { DeleteAccountScreen } from '@/app/profile/delete-account-screen';
+
+const BILLING_WARNING = 'This doesn’t cancel your subscription.';
+
+it('warns that the store keeps billing', async () => {
+  await renderScreen(DeleteAccountScreen);
+  expect(screen.getByText(BILLING_WARNING)).toBeOnTheScreen();
+});
+
+it('shows no billing warning once renewal is off', async () => {
+  const snapshot = buildSnapshot({ entitlement: buildEntitlement({ willRenew: false }) });
+  await renderScreen(DeleteAccountScreen, { snapshot });
+  expect(screen.queryByText(BILLING_WARNING)).not.toBeOnTheScreen();
+});
+
+it('deletes nothing if she does not confirm', async () => {
+  await renderScreen(DeleteAccountScreen);
+  await userEvent.press(screen.getByRole('button', { name: 'Delete account' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Keep my account' }));
+  expect(apiMock.history.delete).toEqual([]);
+});
