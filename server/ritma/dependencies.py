@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
 from ritma.services import Services
@@ -29,6 +29,11 @@ async def get_client_address(connection: HTTPConnection) -> str:
     return connection.client.host if connection.client else "unknown"
 
 
+async def get_session_factory(connection: HTTPConnection) -> async_sessionmaker[AsyncSession]:
+    session_factory: async_sessionmaker[AsyncSession] = connection.app.state.session_factory
+    return session_factory
+
+
 async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Commit once when the route returns, and roll back when it raises."""
     async with connection.app.state.session_factory.begin() as database:
@@ -41,3 +46,5 @@ BaseUrl = Annotated[str, Depends(get_base_url)]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 # The "function" scope commits and releases the connection before the response is sent.
 Database = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
+# For routes that wait on the network, and so open short transactions instead of using `Database`.
+SessionFactory = Annotated[async_sessionmaker[AsyncSession], Depends(get_session_factory)]

@@ -2,13 +2,11 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
-from starlette.requests import HTTPConnection
 
 from ritma.accounts.models import DeviceKind
 from ritma.accounts.sessions import Principal, SessionExpiredError, authenticate_token
 from ritma.core.errors import ForbiddenError
-from ritma.dependencies import AppSettings, Database
+from ritma.dependencies import AppSettings, Database, SessionFactory
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -33,15 +31,6 @@ async def require_mobile_session(principal: CurrentPrincipal) -> Principal:
 
 
 MobilePrincipal = Annotated[Principal, Depends(require_mobile_session)]
-
-
-async def get_session_factory(connection: HTTPConnection) -> async_sessionmaker[AsyncSession]:
-    session_factory: async_sessionmaker[AsyncSession] = connection.app.state.session_factory
-    return session_factory
-
-
-# For routes that wait on the network, and so open short transactions instead of using `Database`.
-SessionFactory = Annotated[async_sessionmaker[AsyncSession], Depends(get_session_factory)]
 
 
 async def require_detached_session(

@@ -2,14 +2,14 @@ from contextlib import suppress
 
 from fastapi import APIRouter
 
-from ritma.accounts.dependencies import DetachedPrincipal, SessionFactory
+from ritma.accounts.dependencies import DetachedPrincipal
 from ritma.billing import webhooks
 from ritma.billing.dependencies import CurrentEntitlement
 from ritma.billing.entitlements import load_entitlement
 from ritma.billing.errors import StoreNotConfiguredError, StoreUnavailableError
 from ritma.billing.schemas import Entitlement, Purchase
 from ritma.billing.subscriptions import claim_subscription
-from ritma.dependencies import AppServices
+from ritma.dependencies import AppServices, SessionFactory
 
 router = APIRouter(tags=["billing"])
 router.include_router(webhooks.router)

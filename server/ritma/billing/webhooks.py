@@ -2,12 +2,12 @@
 
 from fastapi import APIRouter
 
-from ritma.accounts.dependencies import Credentials, SessionFactory
+from ritma.accounts.dependencies import Credentials
 from ritma.billing.errors import WebhookNotConfiguredError
 from ritma.billing.schemas import AppStoreWebhook, PubSubPush
 from ritma.billing.subscriptions import save_subscription
 from ritma.billing.verifier import Store
-from ritma.dependencies import AppServices
+from ritma.dependencies import AppServices, SessionFactory
 from ritma.services import Services
 
 APP_STORE_WEBHOOK_PATH = "/billing/webhooks/apple"

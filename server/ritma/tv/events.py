@@ -12,8 +12,8 @@ from datetime import UTC, datetime
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import ValidationError
 
-from ritma.accounts.dependencies import SessionFactory
 from ritma.core.tokens import hash_token
+from ritma.dependencies import SessionFactory
 from ritma.tv.listener import ApprovalListener
 from ritma.tv.pairings import lock_pairing
 from ritma.tv.schemas import TvPairingSecret, TvPairingState
