@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/use-account';
@@ -18,6 +19,9 @@ export function usePlayerSession(request: PlaybackRequest): PlaybackSession {
     loadPreferredSource(request, account, findLocalSource),
   );
   const isExpanded = usePlayer((player) => player.isExpanded);
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
   const hasEnded = useStore(session.store, ({ status }) => status === 'ended');
   const isRefused = useStore(
     session.store,
@@ -32,10 +36,11 @@ export function usePlayerSession(request: PlaybackRequest): PlaybackSession {
   });
   useEffect(() => continuePlayback(request), [request]);
 
+  // A class that ends in the mini player or in picture in picture waits until she returns to it.
+  const isSummaryDue = hasEnded && isExpanded && isInForeground && !request.isPreview;
   useEffect(() => {
-    // A class that ends in the mini player waits there, instead of covering the screen in use.
-    if (hasEnded && isExpanded && !request.isPreview) showCompletionSummary(request.classItem);
-  }, [hasEnded, isExpanded, request]);
+    if (isSummaryDue) showCompletionSummary(request.classItem);
+  }, [isSummaryDue, request.classItem]);
 
   useEffect(() => {
     if (!isRefused) return;

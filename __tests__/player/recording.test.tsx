@@ -22,8 +22,10 @@ async function renderWithPosition(positionSeconds = 0) {
   };
 }
 
-beforeEach(() => void mockPlayableClass());
-afterEach(() => focusManager.setFocused(undefined));
+beforeEach(() => {
+  focusManager.setFocused(true);
+  mockPlayableClass();
+});
 
 describe('completion', () => {
   it('logs nothing before 90% of the media’s own duration', async () => {
@@ -74,6 +76,16 @@ describe('completion', () => {
     expect(screen.getByText(/Up next · Fri,? 15 Jan/)).toBeOnTheScreen();
   });
 
+  it('shows the summary of a class that ended in the background once she returns', async () => {
+    await renderWithPosition(1600);
+    const player = await startPlayback();
+    await act(async () => focusManager.setFocused(false));
+    await playForSeconds(200);
+    expect(player.isReleased).toBe(false);
+    await act(async () => focusManager.setFocused(true));
+    expect(screen.getByText('Lovely work, Hannah')).toBeOnTheScreen();
+  });
+
   it('asks for her mood when she finishes early', async () => {
     const { getMemberData } = await renderWithPosition(1600);
     await startPlayback();
@@ -88,6 +100,11 @@ describe('saved position', () => {
   it('is where the class resumes', async () => {
     await renderWithPosition(300);
     expect((await startPlayback()).currentTime).toBe(300);
+  });
+
+  it('is ignored if it lies past the end of the media', async () => {
+    await renderWithPosition(1500);
+    expect((await startPlayback('Start class', 1200)).currentTime).toBe(0);
   });
 
   it('is saved after every 30 seconds of playback', async () => {

@@ -15,6 +15,7 @@ import { useDownloadActions } from '@/hooks/use-download-actions';
 import { useDownloadPercent } from '@/hooks/use-downloads';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useLayout } from '@/hooks/use-layout';
 import { formatBytes, roundToMegabytes } from '@/lib/downloads/sizes';
 import { isPending, type Download } from '@/lib/downloads/transitions';
 
@@ -67,21 +68,38 @@ function SettledStatus({ download }: Props): ReactNode {
 export function DownloadRow({ download }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isWide } = useLayout();
   const { downloadClass, deleteDownload } = useDownloadActions();
   const { classId, classItem } = download;
   const { title } = classItem;
   const isCancellable = isPending(download);
+  const retryButton = download.state === 'failed' && (
+    <Button
+      variant="tonal"
+      size="small"
+      icon="refresh"
+      label={t('downloads.retry')}
+      aria-label={t('downloads.retryClass', { title })}
+      onPress={() => downloadClass(classItem)}
+      style={!isWide && styles.retry}
+    />
+  );
   return (
     <>
       <ClassRow
         classItem={classItem}
         onPress={() => navigation.navigate('ClassDetail', { classId })}
         trailing={
-          <IconButton
-            icon={isCancellable ? 'close-circle-outline' : 'trash-outline'}
-            label={t(isCancellable ? 'downloads.cancelClass' : 'downloads.deleteClass', { title })}
-            onPress={() => deleteDownload(download)}
-          />
+          <>
+            {isWide && retryButton}
+            <IconButton
+              icon={isCancellable ? 'close-circle-outline' : 'trash-outline'}
+              label={t(isCancellable ? 'downloads.cancelClass' : 'downloads.deleteClass', {
+                title,
+              })}
+              onPress={() => deleteDownload(download)}
+            />
+          </>
         }
       >
         {isCancellable ? (
@@ -90,17 +108,7 @@ export function DownloadRow({ download }: Props): ReactNode {
           <SettledStatus download={download} />
         )}
       </ClassRow>
-      {download.state === 'failed' && (
-        <Button
-          variant="tonal"
-          size="small"
-          icon="refresh"
-          label={t('downloads.retry')}
-          aria-label={t('downloads.retryClass', { title })}
-          onPress={() => downloadClass(classItem)}
-          style={styles.retry}
-        />
-      )}
+      {!isWide && retryButton}
     </>
   );
 }

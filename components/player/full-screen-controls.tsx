@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,12 +12,13 @@ import { usePlayerNotice } from '@/components/player/player-notice';
 import { TransportControls } from '@/components/player/transport-controls';
 import { darkTheme, spacing } from '@/constants/theme';
 import { useControlsVisibility } from '@/hooks/use-controls-visibility';
+import { getOverlayInsets } from '@/lib/player/player-layout';
 
 const { scrimStrong, scrimLight } = darkTheme.colors;
 
 export function FullScreenControls({ dragGesture }: { dragGesture: PanGesture }): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const insets = getOverlayInsets(useWindowDimensions(), useSafeAreaInsets());
   const notice = usePlayerNotice();
   const { areControlsVisible, toggleControls, pinControls, restartTimeout } =
     useControlsVisibility();
@@ -45,6 +46,7 @@ export function FullScreenControls({ dragGesture }: { dragGesture: PanGesture })
       {areControlsVisible && (
         <LinearGradient
           colors={[scrimStrong, scrimLight, scrimStrong]}
+          locations={[0.08, 0.45, 0.85]}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -83,10 +83,10 @@ export function createPlaybackController(
     const { source, positionSeconds, isPaused } = getState();
     const durationSeconds = player.duration > 0 ? player.duration : getState().durationSeconds;
     const chapters = listChapterRanges(source?.chapters ?? [], durationSeconds);
-    setState({ status: 'ready', durationSeconds, chapters });
-    if (Math.abs(player.currentTime - positionSeconds) > START_TOLERANCE_SECONDS) {
-      seekTo(positionSeconds);
-    }
+    // A position saved for a video that has been replaced by a shorter one must not complete it.
+    const startSeconds = positionSeconds < durationSeconds ? positionSeconds : 0;
+    setState({ status: 'ready', positionSeconds: startSeconds, durationSeconds, chapters });
+    if (Math.abs(player.currentTime - startSeconds) > START_TOLERANCE_SECONDS) seekTo(startSeconds);
     if (!isPaused) player.play();
   }
 

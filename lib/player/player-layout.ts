@@ -7,8 +7,11 @@ export const PLAYER_HEADER_HEIGHT = sizes.headerBar + spacing.gapInline;
 const THUMBNAIL_HEIGHT = sizes.miniPlayer - 2 * spacing.gapInline;
 /** The largest share of the window's width that the video takes beside the controls. */
 const MAX_VIDEO_SHARE = 0.6;
+const MIN_PANEL_WIDTH = 300;
 
-export type Frame = { left: number; top: number; width: number; height: number };
+type Size = { width: number; height: number };
+
+export type Frame = Size & { left: number; top: number };
 
 export type PlayerLayout = {
   /** Where the controls are: over the video, below it or beside it. */
@@ -25,7 +28,7 @@ export const MINI_VIDEO_FRAME: Frame = {
 
 /** Every mode has a layout in both orientations, because a tablet ignores the orientation lock. */
 export function getPlayerLayout(
-  { width, height }: Pick<Frame, 'width' | 'height'>,
+  { width, height }: Size,
   insets: EdgeInsets,
   mode: FullScreenMode,
 ): PlayerLayout {
@@ -39,15 +42,23 @@ export function getPlayerLayout(
     return { kind: 'stacked', videoFrame };
   }
   const availableHeight = height - headerBottom - insets.bottom;
-  const availableWidth = (width - insets.left - insets.right) * MAX_VIDEO_SHARE;
+  const left = Math.max(insets.left, spacing.insetScreen);
+  const safeWidth = width - left - insets.right;
+  const availableWidth = Math.min(safeWidth * MAX_VIDEO_SHARE, safeWidth - MIN_PANEL_WIDTH);
   const videoHeight = Math.min(availableHeight, availableWidth / aspectRatios.cover);
   return {
     kind: 'sideBySide',
     videoFrame: {
-      left: Math.max(insets.left, spacing.insetScreen),
+      left,
       top: headerBottom + (availableHeight - videoHeight) / 2,
       width: videoHeight * aspectRatios.cover,
       height: videoHeight,
     },
   };
+}
+
+/** Keeps the full-screen controls inside the safe area, and off the bars beside the picture. */
+export function getOverlayInsets({ width, height }: Size, insets: EdgeInsets): EdgeInsets {
+  const sideInset = Math.max(insets.left, insets.right, (width - height * aspectRatios.cover) / 2);
+  return { ...insets, left: sideInset, right: sideInset };
 }

@@ -40,7 +40,13 @@ export function isRequestOpen(request: PlaybackRequest): boolean {
 export function openPlayer(request: PlaybackRequest): void {
   const previous = isRequestOpen(request) ? usePlayer.getState().request : null;
   const sessionId = request.sessionId ?? previous?.sessionId;
-  usePlayer.setState({ ...CLOSED_STATE, request: { ...request, sessionId }, isExpanded: true });
+  // A changed title or cover would change the video source, which creates a new player.
+  const { classItem } = previous ?? request;
+  usePlayer.setState({
+    ...CLOSED_STATE,
+    request: { ...request, classItem, sessionId },
+    isExpanded: true,
+  });
 }
 
 export function closePlayer(): void {

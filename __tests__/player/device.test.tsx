@@ -1,0 +1,40 @@
+import { act, screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
+import { BackHandler, Platform } from 'react-native';
+
+import { renderLauncher, startPlayback } from '@/__tests__/player/render-player';
+import { mockPlayableClass, pressButton } from '@/__tests__/support/playback';
+import { usePlayer } from '@/lib/player/player-store';
+
+const keepAwake = requireNativeModule('ExpoKeepAwake');
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  mockPlayableClass();
+  await renderLauncher();
+});
+
+it('keeps the screen awake only while the class plays', async () => {
+  await startPlayback();
+  expect(keepAwake.activate).toHaveBeenCalledTimes(1);
+  expect(keepAwake.deactivate).not.toHaveBeenCalled();
+  await pressButton('Pause');
+  expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
+});
+
+it('minimizes on Android’s back button', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await startPlayback();
+  platform.restore();
+  const [, handleBack] = addBackListener.mock.lastCall;
+  act(() => void handleBack());
+  expect(screen.getByRole('button', { name: 'Open player: Deep Core Pilates' })).toBeOnTheScreen();
+});
+
+it('leaves no class open for the next account', async () => {
+  const player = await startPlayback();
+  screen.unmount();
+  expect(player.isReleased).toBe(true);
+  expect(usePlayer.getState().request).toBeNull();
+});
