@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ArticleBody } from '@/components/nutrition/article-body';
 import { ArticleByline } from '@/components/nutrition/article-list';
-import { PendingDetail } from '@/components/nutrition/pending-detail';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { PendingDetail } from '@/components/ui/pending-detail';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { getArticleOptions } from '@/lib/api/generated/@tanstack/react-query.gen';

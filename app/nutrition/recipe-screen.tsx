@@ -1,17 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LockedMessage } from '@/components/nutrition/locked-message';
-import { PendingDetail } from '@/components/nutrition/pending-detail';
 import { RecipeFacts } from '@/components/nutrition/recipe-facts';
 import { RecipeMethod } from '@/components/nutrition/recipe-method';
 import { ServingsStepper } from '@/components/nutrition/servings-stepper';
 import { AddRecipeButton } from '@/components/shopping/add-recipe-button';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { IconTile } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { PendingDetail } from '@/components/ui/pending-detail';
 import { Text } from '@/components/ui/text';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useRecipe } from '@/hooks/use-recipes';
-import type { Recipe } from '@/lib/api/generated';
+import type { Recipe, RecipePreview } from '@/lib/api/generated';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 function FullRecipe({ recipe }: { recipe: Recipe }): ReactNode {
@@ -45,6 +49,29 @@ function FullRecipe({ recipe }: { recipe: Recipe }): ReactNode {
   );
 }
 
+function LockedRecipe({ recipe }: { recipe: RecipePreview }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <CoverScreen
+      title={recipe.title}
+      cover={recipe.coverUrl}
+      footer={<Button label={t('nutrition.join')} onPress={() => navigation.navigate('Paywall')} />}
+    >
+      <Text role="heading" variant="headline">
+        {recipe.title}
+      </Text>
+      <Card isPanel>
+        <ListRow
+          title={t('nutrition.recipe.lockedTitle')}
+          subtitle={t('nutrition.recipe.lockedMessage')}
+          leading={<IconTile name="lock-closed-outline" />}
+        />
+      </Card>
+    </CoverScreen>
+  );
+}
+
 export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactNode {
   const { t } = useTranslation();
   const { recipe, error, refetch } = useRecipe(route.params.recipeId);
@@ -58,13 +85,9 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactNode {
       />
     );
   }
-  if ('steps' in recipe) return <FullRecipe key={recipe.id} recipe={recipe} />;
-  return (
-    <CoverScreen title={recipe.title} cover={recipe.coverUrl}>
-      <Text role="heading" variant="headline">
-        {recipe.title}
-      </Text>
-      <LockedMessage subject="recipe" />
-    </CoverScreen>
+  return 'steps' in recipe ? (
+    <FullRecipe key={recipe.id} recipe={recipe} />
+  ) : (
+    <LockedRecipe recipe={recipe} />
   );
 }

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayMenu, DayMenuSkeleton } from '@/components/nutrition/day-menu';
-import { LockedMessage } from '@/components/nutrition/locked-message';
 import { WeekSelector } from '@/components/nutrition/week-selector';
 import { ScreenScroll } from '@/components/ui/screen';
 import { LoadError, StateMessage } from '@/components/ui/state-message';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsEntitled } from '@/hooks/use-entitlement';
 import { useMealPlan, useMenus } from '@/hooks/use-menus';
 import type { DateKey } from '@/lib/dates/date-key';
@@ -22,6 +22,19 @@ function SelectedDay({ date }: { date: DateKey }): ReactNode {
       icon="calendar-outline"
       title={t('nutrition.menu.emptyTitle')}
       message={t('nutrition.menu.emptyMessage')}
+    />
+  );
+}
+
+function LockedMenu(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <StateMessage
+      icon="lock-closed-outline"
+      title={t('nutrition.menu.lockedTitle')}
+      message={t('nutrition.menu.lockedMessage')}
+      action={{ label: t('nutrition.join'), onPress: () => navigation.navigate('Paywall') }}
     />
   );
 }
@@ -43,7 +56,7 @@ export function MealPlanView({ selectedDate, onSelect }: Props): ReactNode {
           <SelectedDay date={selectedDate} />
         </>
       ) : (
-        <LockedMessage subject="menu" />
+        <LockedMenu />
       )}
     </ScreenScroll>
   );

@@ -87,7 +87,11 @@ test('visitor', async ({ page, t, signIn, captureScreen }) => {
   await captureScreen('board-menu-locked');
   await page.getByRole('button', { name: t('shopping.title') }).click();
   await captureScreen('shopping-list-empty');
+  await page.getByRole('textbox').fill('Soap');
   await page.getByRole('button', { name: t('shopping.openMenu') }).click();
+  await page.getByText(t('shopping.discardTitle')).waitFor();
+  await captureScreen('shopping-list-discard');
+  await page.getByRole('button', { name: t('common.discard') }).click();
   await page.getByRole('button', { name: t('nutrition.join') }).waitFor();
   await captureScreen('meal-plan-locked');
 
@@ -97,6 +101,13 @@ test('visitor', async ({ page, t, signIn, captureScreen }) => {
   await page.getByRole('button', { name: RECIPE_TITLE }).click();
   await page.getByText(t('nutrition.recipe.lockedTitle')).waitFor();
   await captureScreen('recipe-locked');
+
+  for (const state of ['loading', 'error']) {
+    await page.getByRole('button', { name: t('common.back') }).click();
+    await (state === 'loading' ? stallRequests : failRequests)(page, '/recipes/');
+    await page.getByRole('button', { name: 'Smoked Salmon and Cucumber Toast' }).click();
+    await captureScreen(`recipe-${state}`);
+  }
 });
 
 for (const state of ['loading', 'error', 'empty'] as const) {
