@@ -26,7 +26,7 @@ it('uses a decimal comma in Spanish', () => {
 });
 
 it('shares the unchecked rows by aisle', () => {
-  const items = [...buildRecipeItems(buildRecipe(), 4), buildManualItem('2 x soap')].map(
+  const items = [...buildRecipeItems(buildRecipe(), 4), buildManualItem('soap', '2 x soap')].map(
     (item) => ({
       ...item,
       checked: item.name === 'Onion',

@@ -66,7 +66,10 @@ it('merges by id, not by name', () => {
 });
 
 it('never merges typed items', () => {
-  const items = upsertItems([], [buildManualItem('Rice'), buildManualItem('Rice')]);
+  const items = upsertItems(
+    [],
+    [buildManualItem('first', 'Rice'), buildManualItem('second', 'Rice')],
+  );
   expect(mergeIngredients(items)).toHaveLength(2);
 });
 
@@ -83,7 +86,10 @@ it('unchecks a row when another recipe needs more of it', () => {
 });
 
 it('groups rows by aisle, with typed items first', () => {
-  const items = upsertItems([], [...buildRecipeItems(buildRecipe(), 4), buildManualItem('Soap')]);
+  const items = upsertItems(
+    [],
+    [...buildRecipeItems(buildRecipe(), 4), buildManualItem('soap', 'Soap')],
+  );
   const aisles = groupByAisle(mergeIngredients(items)).map(({ aisle }) => aisle);
   expect(aisles).toEqual(['other', 'produce', 'grains']);
 });

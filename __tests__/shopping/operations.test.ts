@@ -29,7 +29,7 @@ it('keeps checks and typed items, and doubles nothing, when a week is created ag
   const items = applyOffline(
     replaceMenu(buildMenuItems(plan, 2)),
     checkRice(true),
-    saveItems([buildManualItem('Soap')]),
+    saveItems([buildManualItem('soap', 'Soap')]),
     replaceMenu(buildMenuItems(plan, 3)),
   );
   expect(items).toMatchObject([

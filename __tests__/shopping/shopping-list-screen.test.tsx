@@ -53,7 +53,9 @@ it.each([
 
 it('refuses an item when the list is full, and keeps her text', async () => {
   const { listNames } = await renderList(
-    Array.from({ length: MAX_SHOPPING_ITEMS }, (_, index) => buildManualItem(`Item ${index}`)),
+    Array.from({ length: MAX_SHOPPING_ITEMS }, (_, index) =>
+      buildManualItem(String(index), `Item ${index}`),
+    ),
   );
   await addItem('Soap');
   expect(screen.getByText(/Your shopping list is full/)).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,7 @@ export function AddItemForm({ onAdded }: { onAdded: () => void }): ReactNode {
   });
 
   const addItem = handleSubmit(({ name }) => {
-    if (!addItems([buildManualItem(name)])) return;
+    if (!addItems([buildManualItem(randomUUID(), name)])) return;
     reset();
     onAdded();
   });

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { MealPlan, Recipe, ShoppingItem, ShoppingItemContent } from '@/lib/api/generated';
 import { listMeals } from '@/lib/nutrition/menu';
 import { scaleIngredients } from '@/lib/nutrition/recipes';
@@ -45,9 +43,9 @@ export function buildRecipeItems(recipe: Recipe, servings: number): ShoppingItem
   return buildIngredientItems(`recipe:${recipe.id}`, [recipe], servings);
 }
 
-export function buildManualItem(name: string): ShoppingItemContent {
+export function buildManualItem(id: string, name: string): ShoppingItemContent {
   return {
-    id: randomUUID(),
+    id,
     mealPlanId: null,
     weekStart: null,
     recipeIds: [],
