@@ -4,7 +4,9 @@ const projectDefaults = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
-    // The entry that Metro uses. Worklets in the CommonJS build capture all of react-native.
+    // The entries that Metro uses. Worklets in the CommonJS builds do not compile correctly.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   modulePathIgnorePatterns: ['<rootDir>/(server|dist|.cache)/'],

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getErrorMessage, isNetworkError } from '@/lib/api/errors';
 
@@ -25,9 +26,10 @@ type Props = {
 /** An empty, locked or error state that says what to do next. */
 export function StateMessage({ icon, title, message, action, secondaryAction }: Props): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   return (
     <Column align="center" justify="center" gap="gapInline" style={styles.container}>
-      <View style={styles.outerCircle}>
+      <View style={!isNarrow && styles.outerCircle}>
         <View style={styles.innerCircle}>
           <Icon name={icon} size={40} color="brandText" />
         </View>
