@@ -11,6 +11,9 @@ from ritma.settings import Settings
 SEND_MAIL_TASK = "send_mail"
 IMPLICIT_TLS_PORT = 465
 SMTP_TIMEOUT_SECONDS = 20
+# A retry that waited longer than the queue's visibility timeout would be delivered twice.
+MAX_RETRY_DELAY_SECONDS = 60
+MAX_RETRIES = 15
 
 
 class MailDeliveryError(Exception):
@@ -48,7 +51,8 @@ def register_mail_task(celery: Celery, settings: Settings) -> None:
         shared=False,
         autoretry_for=(MailDeliveryError,),
         retry_backoff=True,
-        max_retries=9,
+        retry_backoff_max=MAX_RETRY_DELAY_SECONDS,
+        max_retries=MAX_RETRIES,
     )
     def send_mail(*, to: str, subject: str, text: str, html: str) -> None:
         asyncio.run(deliver_mail(settings, to=to, subject=subject, text=text, html=html))
