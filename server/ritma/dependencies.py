@@ -48,3 +48,11 @@ ClientAddress = Annotated[str, Depends(get_client_address)]
 Database = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
 # For routes that wait on the network, and so open short transactions instead of using `Database`.
 SessionFactory = Annotated[async_sessionmaker[AsyncSession], Depends(get_session_factory)]
+
+
+async def use_autocommit(database: Database) -> None:
+    """Save the BEGIN and COMMIT round trips of routes that neither write nor lock.
+
+    It must precede every dependency that runs a query.
+    """
+    await database.connection(execution_options={"isolation_level": "AUTOCOMMIT"})

@@ -1,5 +1,7 @@
 """Production API entry point: `uvicorn --factory ritma.main:create_production_app`."""
 
+import gc
+
 import httpx2
 from fastapi import FastAPI
 
@@ -15,6 +17,13 @@ from ritma.settings import Settings
 
 # A request makes at most three provider calls, and the app waits 10 seconds for the response.
 PROVIDER_TIMEOUT_SECONDS = 3
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
+
+def tune_garbage_collector() -> None:
+    """Exempt the objects that startup created, and collect after many requests, not during each."""
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
 
 def create_production_app() -> FastAPI:
@@ -31,4 +40,6 @@ def create_production_app() -> FastAPI:
         notification_verifiers=store_verifiers,
         resolve_base_url=lambda _: settings.public_url,
     )
-    return create_app(settings, services)
+    app = create_app(settings, services)
+    tune_garbage_collector()
+    return app

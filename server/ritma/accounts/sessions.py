@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from jose import JOSEError, jwt
@@ -11,15 +12,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ritma.accounts.models import DeviceKind, DeviceModel
 from ritma.accounts.schemas import SessionToken
 from ritma.core.errors import UnauthorizedError
+from ritma.core.rows import fetch_rows
 from ritma.settings import Settings
 
 ALGORITHM = "HS256"
 IDLE_LIFETIME = timedelta(days=180)
 RENEWAL_INTERVAL = timedelta(hours=1)
 
-SELECT_ACTIVE_DEVICE = select(DeviceModel.user_id, DeviceModel.id, DeviceModel.kind).where(
-    DeviceModel.id == bindparam("device_id"), DeviceModel.expires_at > func.now()
-)
+SELECT_PRINCIPAL = select(
+    DeviceModel.user_id, DeviceModel.id.label("device_id"), DeviceModel.kind.label("device_kind")
+).where(DeviceModel.id == bindparam("device_id"), DeviceModel.expires_at > func.now())
 
 
 class SessionExpiredError(UnauthorizedError):
@@ -54,16 +56,21 @@ def create_session(
     return SessionToken(token=token, user_id=user_id)
 
 
-async def authenticate_token(database: AsyncSession, settings: Settings, token: str) -> Principal:
+@lru_cache(maxsize=4096)
+def decode_device_id(token: str, secret_key: str) -> UUID:
+    """Verify the signature of `token`. The result is cacheable, because it has no expiry claim."""
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), algorithms=[ALGORITHM])
-        device_id = UUID(claims["sid"])
+        return UUID(jwt.decode(token, secret_key, algorithms=[ALGORITHM])["sid"])
     except (JOSEError, KeyError, ValueError):
         raise SessionExpiredError from None
-    device = (await database.execute(SELECT_ACTIVE_DEVICE, {"device_id": device_id})).first()
-    if device is None:
+
+
+async def authenticate_token(database: AsyncSession, settings: Settings, token: str) -> Principal:
+    device_id = decode_device_id(token, settings.secret_key.get_secret_value())
+    devices = await fetch_rows(database, SELECT_PRINCIPAL, {"device_id": device_id})
+    if not devices:
         raise SessionExpiredError
-    return Principal(*device)
+    return Principal(**devices[0])
 
 
 async def renew_session(database: AsyncSession, device_id: UUID) -> None:

@@ -1,12 +1,43 @@
-from sqlalchemy import ColumnElement, func, literal, or_, select, tuple_
+"""The class list. Each combination of filters has one statement, which is built only once."""
+
+from functools import lru_cache
+from typing import Any
+
+from sqlalchemy import ColumnElement, Integer, Select, Text, any_, bindparam, func, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.catalogue.classes import select_class_items
 from ritma.catalogue.models import ClassModel
-from ritma.catalogue.schemas import ClassFilters, ClassItem, ClassPage, ClassPageQuery, DurationBand
+from ritma.catalogue.schemas import ClassFilters, ClassPage, ClassPageQuery, DurationBand
 from ritma.core.pagination import Cursor
+from ritma.core.rows import fetch_rows
 from ritma.core.schemas import ContentId, Timestamp
 from ritma.core.search import build_search_condition
+
+TEXT_ARRAY = ARRAY(Text)
+INTEGER_ARRAY = ARRAY(Integer)
+
+# A condition applies when the parameter that is its key is present.
+CONDITIONS: dict[str, ColumnElement[bool]] = {
+    "discipline": ClassModel.discipline_id == any_(bindparam("discipline", type_=TEXT_ARRAY)),
+    "intensity": ClassModel.intensity == any_(bindparam("intensity", type_=INTEGER_ARRAY)),
+    "level": ClassModel.level == any_(bindparam("level", type_=TEXT_ARRAY)),
+    "place": ClassModel.place == any_(bindparam("place", type_=TEXT_ARRAY)),
+    "durations": ClassModel.duration_min == any_(bindparam("durations", type_=INTEGER_ARRAY)),
+    "min_duration": ClassModel.duration_min >= bindparam("min_duration"),
+    "max_duration": ClassModel.duration_min <= bindparam("max_duration"),
+    "equipment": ClassModel.equipment.overlap(bindparam("equipment")),
+    "optional_equipment": (
+        ClassModel.equipment.overlap(bindparam("optional_equipment")) | (ClassModel.equipment == [])
+    ),
+    "coach_id": ClassModel.coach_id == bindparam("coach_id"),
+    "published_after": ClassModel.published_at > bindparam("published_after"),
+    "cursor_id": (
+        tuple_(ClassModel.published_at, ClassModel.id)
+        < tuple_(bindparam("cursor_published_at"), bindparam("cursor_id"))
+    ),
+}
 
 
 class ClassCursor(Cursor):
@@ -14,70 +45,70 @@ class ClassCursor(Cursor):
     id: ContentId
 
 
-def build_duration_condition(band: DurationBand) -> ColumnElement[bool]:
-    min_duration, max_duration = band.split("-")
-    return ClassModel.duration_min.between(int(min_duration), int(max_duration))
+def list_durations(bands: list[DurationBand]) -> list[int]:
+    durations: list[int] = []
+    for band in set(bands):
+        min_duration, max_duration = map(int, band.split("-"))
+        durations.extend(range(min_duration, max_duration + 1))
+    return durations
 
 
-def build_equipment_condition(equipment: list[str]) -> ColumnElement[bool]:
-    uses_any = ClassModel.equipment.overlap(equipment)
-    return or_(uses_any, ClassModel.equipment == []) if "none" in equipment else uses_any
-
-
-async def build_conditions(
-    database: AsyncSession, filters: ClassFilters
-) -> list[ColumnElement[bool]]:
-    conditions = [ClassModel.is_listed()]
-    if filters.q:
-        conditions.append(await build_search_condition(database, ClassModel.search_text, filters.q))
-    if filters.discipline:
-        conditions.append(ClassModel.discipline_id.in_(filters.discipline))
-    if filters.intensity:
-        conditions.append(ClassModel.intensity.in_(filters.intensity))
-    if filters.level:
-        conditions.append(ClassModel.level.in_(filters.level))
-    if filters.place:
-        conditions.append(ClassModel.place.in_(filters.place))
+def build_parameters(filters: ClassFilters) -> dict[str, object]:
+    """Return the parameters of the `CONDITIONS` that `filters` selects."""
+    parameters = {
+        name: value for name, value in filters if name in CONDITIONS and value not in (None, [])
+    }
     if filters.duration_band:
-        conditions.append(or_(*map(build_duration_condition, set(filters.duration_band))))
-    if filters.min_duration is not None:
-        conditions.append(ClassModel.duration_min >= filters.min_duration)
-    if filters.max_duration is not None:
-        conditions.append(ClassModel.duration_min <= filters.max_duration)
-    if filters.equipment:
-        conditions.append(build_equipment_condition([str(item) for item in filters.equipment]))
-    if filters.coach_id is not None:
-        conditions.append(ClassModel.coach_id == filters.coach_id)
-    if filters.published_after is not None:
-        conditions.append(ClassModel.published_at > filters.published_after)
-    return conditions
+        parameters["durations"] = list_durations(filters.duration_band)
+    if "none" in filters.equipment:
+        del parameters["equipment"]
+        parameters["optional_equipment"] = [item for item in filters.equipment if item != "none"]
+    return parameters
+
+
+def list_conditions(parameter_names: tuple[str, ...]) -> list[ColumnElement[bool]]:
+    conditions = [CONDITIONS[name] for name in parameter_names if name in CONDITIONS]
+    return [ClassModel.is_listed(), *conditions]
+
+
+@lru_cache(maxsize=512)
+def select_class_page(base_url: str, parameter_names: tuple[str, ...]) -> Select[*tuple[Any, ...]]:
+    return (
+        select_class_items(base_url)
+        .where(*list_conditions(parameter_names))
+        .order_by(ClassModel.published_at.desc(), ClassModel.id.desc())
+        .limit(bindparam("row_count"))
+    )
+
+
+async def apply_search(
+    database: AsyncSession, statement: Select[*tuple[Any, ...]], search_query: str
+) -> Select[*tuple[Any, ...]]:
+    if not search_query:
+        return statement
+    condition = await build_search_condition(database, ClassModel.search_text, search_query)
+    return statement.where(condition)
 
 
 async def search_classes(
     database: AsyncSession, *, base_url: str, query: ClassPageQuery
 ) -> ClassPage:
     """Return one page of matching classes, newest first."""
-    conditions = await build_conditions(database, query)
+    parameters = build_parameters(query) | {"row_count": query.limit + 1}
     if query.cursor is not None:
         cursor = ClassCursor.decode_text(query.cursor)
-        conditions.append(
-            tuple_(ClassModel.published_at, ClassModel.id)
-            < tuple_(literal(cursor.published_at), literal(cursor.id))
-        )
-    rows = await database.execute(
-        select_class_items(base_url)
-        .where(*conditions)
-        .order_by(ClassModel.published_at.desc(), ClassModel.id.desc())
-        .limit(query.limit + 1)
-    )
-    items = [ClassItem.model_validate(row._asdict()) for row in rows]
-    if len(items) <= query.limit:
-        return ClassPage(items=items, next_cursor=None)
-    last_item = items[query.limit - 1]
-    next_cursor = ClassCursor(published_at=last_item.published_at, id=last_item.id)
-    return ClassPage(items=items[: query.limit], next_cursor=next_cursor.encode_text())
+        parameters |= {"cursor_published_at": cursor.published_at, "cursor_id": cursor.id}
+    statement = select_class_page(base_url, tuple(parameters))
+    rows = await fetch_rows(database, await apply_search(database, statement, query.q), parameters)
+    items = rows[: query.limit]
+    next_cursor = None
+    if len(rows) > query.limit:
+        next_cursor = ClassCursor.model_validate(items[-1]).encode_text()
+    return ClassPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
 async def count_matching_classes(database: AsyncSession, filters: ClassFilters) -> int:
-    conditions = await build_conditions(database, filters)
-    return (await database.scalars(select(func.count()).where(*conditions))).one()
+    parameters = build_parameters(filters)
+    statement = select(func.count()).where(*list_conditions(tuple(parameters)))
+    counts = await database.scalars(await apply_search(database, statement, filters.q), parameters)
+    return int(counts.one())

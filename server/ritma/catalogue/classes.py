@@ -2,12 +2,13 @@ from collections.abc import Collection
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ARRAY, ColumnElement, Integer, Select, and_, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.catalogue.models import ClassModel, CoachModel
 from ritma.catalogue.schemas import ClassDetail, ClassItem
 from ritma.core.errors import InvalidFieldError, NotFoundError
+from ritma.core.rows import fetch_rows
 from ritma.media.images import select_image_url
 from ritma.media.video_storage import STREAM_FILE, VIDEO_FILE
 from ritma.media.video_urls import build_preview_url, sign_video_directory_url
@@ -35,13 +36,17 @@ def select_class_items(base_url: str) -> Select[*tuple[Any, ...]]:
     ).join(ClassModel.coach)
 
 
+def is_released_in(class_ids: Collection[int]) -> ColumnElement[bool]:
+    # Unlike IN, an array parameter keeps the SQL constant, so that its statement stays prepared.
+    id_array = literal(list(class_ids), ARRAY(Integer))
+    return and_(ClassModel.id == any_(id_array), ClassModel.is_released())
+
+
 async def load_class_items(
     database: AsyncSession, *, base_url: str, class_ids: Collection[int]
 ) -> list[ClassItem]:
-    rows = await database.execute(
-        select_class_items(base_url).where(ClassModel.id.in_(class_ids), ClassModel.is_released())
-    )
-    return [ClassItem.model_validate(row._asdict()) for row in rows]
+    rows = await fetch_rows(database, select_class_items(base_url).where(is_released_in(class_ids)))
+    return [ClassItem.model_validate(row) for row in rows]
 
 
 async def load_class_detail(
@@ -74,8 +79,6 @@ async def require_released_classes(
     database: AsyncSession, class_ids: set[int], *, field: str
 ) -> None:
     """Raise `InvalidFieldError` for `field` unless every id refers to a released class."""
-    released_count = await database.scalar(
-        select(func.count()).where(ClassModel.id.in_(class_ids), ClassModel.is_released())
-    )
+    released_count = await database.scalar(select(func.count()).where(is_released_in(class_ids)))
     if released_count != len(class_ids):
         raise InvalidFieldError(field, "Input should be the id of an available class")

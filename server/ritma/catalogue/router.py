@@ -21,9 +21,11 @@ from ritma.catalogue.schemas import (
 )
 from ritma.core.pagination import PageQuery
 from ritma.core.schemas import ContentId
-from ritma.dependencies import AppSettings, BaseUrl, Database
+from ritma.dependencies import AppSettings, BaseUrl, Database, use_autocommit
 
-router = APIRouter(tags=["catalogue"], dependencies=[Depends(require_session)])
+router = APIRouter(
+    tags=["catalogue"], dependencies=[Depends(use_autocommit), Depends(require_session)]
+)
 
 
 @router.get("/classes")

@@ -1,15 +1,19 @@
+import select
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import DateTime, Engine, Enum, MetaData, NullPool, create_engine, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import DateTime, Engine, Enum, MetaData, NullPool, create_engine, event, make_url
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from ritma.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# The app waits 10 seconds for a response, so a longer wait for a pooled connection is useless.
+POOL_TIMEOUT_SECONDS = 8
 # A threshold of 0.4 lets "yoag" match "yoga".
 CONNECTION_OPTIONS = "-c timezone=UTC -c pg_trgm.word_similarity_threshold=0.4"
 
@@ -44,16 +48,28 @@ class ExpiringModel(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace `connection` if the database closed it, as it does in a restart.
+
+    An idle connection's socket is readable only then, so this saves `pool_pre_ping`'s round trip.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError
+
+
 def create_api_engine(settings: Settings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         settings.database_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        # Replaces the connections that a database restart closed, before a request uses one.
-        pool_pre_ping=True,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": CONNECTION_OPTIONS},
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_task_engine(database_url: str) -> Engine:

@@ -4,6 +4,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from ritma.core.schemas import Schema
@@ -96,5 +97,6 @@ def register_error_handlers(app: FastAPI) -> None:
         return JSONResponse(body.model_dump(), status, error.headers)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_outage(_: Request, __: OperationalError) -> JSONResponse:
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(_: Request, __: Exception) -> JSONResponse:
         return ServiceUnavailableError().create_response()

@@ -37,6 +37,26 @@ def test_api_replaces_connections_that_the_database_closed(create_client, settin
         assert client.get("/health").status_code == 200
 
 
+def test_exhausted_pool_is_reported(create_client, monkeypatch):
+    monkeypatch.setattr("ritma.core.database.POOL_TIMEOUT_SECONDS", 0)
+    with create_client(database_pool_size=1) as client:
+        holder = client.app.state.session_factory()
+        client.portal.call(holder.connection)
+        response = client.get("/health")
+        client.portal.call(holder.close)
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+def test_connection_rolls_back_again_after_an_autocommit_route(
+    create_client, visitor, content, monkeypatch
+):
+    monkeypatch.setattr("ritma.activity.service.MAX_FAVOURITES", 0)
+    with create_client(database_pool_size=1) as visitor.client:
+        visitor.get("/classes").raise_for_status()
+        assert visitor.put(f"/favourites/{content.create_class().id}").status_code == 409
+        assert visitor.get_snapshot()["favourites"] == []
+
+
 def test_tv_app_is_served_beside_the_pairing_routes(create_client, tmp_path):
     (tmp_path / "index.html").write_text("TV app")
     with create_client(tv_directory=tmp_path) as client:
