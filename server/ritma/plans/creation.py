@@ -2,7 +2,7 @@ from datetime import date, timedelta
 from random import Random
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.accounts.models import PlacePreference, UserModel
@@ -10,7 +10,14 @@ from ritma.accounts.users import lock_user
 from ritma.catalogue.enums import Discipline, Place
 from ritma.catalogue.models import ClassModel
 from ritma.core.errors import ConflictError
-from ritma.plans.generation import PLAN_LENGTH_DAYS, Candidate, PlanPreferences, generate_plan
+from ritma.plans.generation import (
+    PLAN_LENGTH_DAYS,
+    CandidateGroup,
+    PlanPreferences,
+    generate_plan,
+    list_slots,
+    shortlist_candidates,
+)
 from ritma.plans.models import (
     PlanModel,
     PlannedSessionModel,
@@ -32,23 +39,26 @@ def read_preferences(user: UserModel) -> PlanPreferences:
     )
 
 
-async def load_candidates(database: AsyncSession, preferences: PlanPreferences) -> list[Candidate]:
+async def load_candidate_groups(
+    database: AsyncSession, preferences: PlanPreferences
+) -> list[CandidateGroup]:
+    attributes = (
+        ClassModel.discipline_id,
+        ClassModel.duration_min,
+        ClassModel.intensity,
+        ClassModel.place,
+    )
     rows = await database.execute(
-        select(
-            ClassModel.id,
-            ClassModel.discipline_id,
-            ClassModel.duration_min,
-            ClassModel.intensity,
-            ClassModel.place,
-        )
+        select(func.array_agg(ClassModel.id), *attributes)
         .where(
             ClassModel.is_listed(),
             ClassModel.level == preferences.level,
             ClassModel.place.in_(preferences.places),
         )
-        .order_by(ClassModel.id)
+        .group_by(*attributes)
+        .order_by(func.min(ClassModel.id))
     )
-    return [Candidate(*row) for row in rows]
+    return [CandidateGroup(*row) for row in rows]
 
 
 async def get_or_create_plan(
@@ -62,8 +72,9 @@ async def get_or_create_plan(
         return existing_plan
 
     preferences = read_preferences(user)
-    candidates = await load_candidates(database, preferences)
-    Random(plan_id.int).shuffle(candidates)
+    groups = await load_candidate_groups(database, preferences)
+    slots = list_slots(preferences, start_date)
+    candidates = shortlist_candidates(slots, groups, Random(plan_id.int))
     schedule = generate_plan(preferences, candidates, start_date)
 
     await database.execute(

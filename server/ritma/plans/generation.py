@@ -3,6 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
+from functools import partial
+from itertools import islice, product
+from random import Random
 from typing import NamedTuple
 
 from ritma.accounts.models import Goal
@@ -41,6 +44,20 @@ class Candidate(NamedTuple):
     place: Place
 
 
+class CandidateGroup(NamedTuple):
+    """Candidates that differ only in their ids."""
+
+    ids: list[int]
+    discipline_id: Discipline
+    duration_min: int
+    intensity: int
+    place: Place
+
+    def sample_candidates(self, max_count: int, random: Random) -> list[Candidate]:
+        ids = random.sample(sorted(self.ids), min(max_count, len(self.ids)))
+        return [Candidate(class_id, *self[1:]) for class_id in ids]
+
+
 class Slot(NamedTuple):
     """The ideal class for one training date."""
 
@@ -74,6 +91,41 @@ def list_slots(preferences: PlanPreferences, start_date: date) -> list[Slot]:
     return slots
 
 
+def rank_match(
+    slot: Slot, item: Candidate | CandidateGroup, *, is_repeat: bool = False
+) -> tuple[int, ...]:
+    """Return a sort key that is lowest for the closest match to `slot`."""
+    return (
+        abs(item.duration_min - slot.duration_min),
+        is_repeat,
+        item.place != slot.place,
+        abs(item.intensity - slot.intensity),
+    )
+
+
+def shortlist_candidates(
+    slots: list[Slot], groups: Sequence[CandidateGroup], random: Random
+) -> list[Candidate]:
+    """Return, in random order, each discipline's `len(slots)` closest matches to each slot.
+
+    A plan cannot use them up, so it matches as closely as one generated from all of `groups`.
+    """
+    distinct_slots = {(slot.duration_min, slot.intensity, slot.place): slot for slot in slots}
+    shortlist: set[Candidate] = set()
+    for slot, discipline in product(distinct_slots.values(), Discipline):
+        ranked_groups = sorted(
+            (group for group in groups if group.discipline_id == discipline),
+            key=partial(rank_match, slot),
+        )
+        matches = (
+            candidate
+            for group in ranked_groups
+            for candidate in group.sample_candidates(len(slots), random)
+        )
+        shortlist.update(islice(matches, len(slots)))
+    return random.sample(sorted(shortlist), len(shortlist))
+
+
 def select_candidate(
     slot: Slot, pools: list[Sequence[Candidate]], last_scheduled: dict[int, date]
 ) -> Candidate:
@@ -87,12 +139,7 @@ def select_candidate(
         if allowed := [candidate for candidate in pool if candidate.id not in blocked_ids]:
             return min(
                 allowed,
-                key=lambda candidate: (
-                    abs(candidate.duration_min - slot.duration_min),
-                    candidate.id in last_scheduled,
-                    candidate.place != slot.place,
-                    abs(candidate.intensity - slot.intensity),
-                ),
+                key=lambda item: rank_match(slot, item, is_repeat=item.id in last_scheduled),
             )
     raise ConflictError(
         "not_enough_classes",

@@ -1,6 +1,7 @@
 from dataclasses import replace
 from datetime import date
 from itertools import combinations, count
+from random import Random
 
 import pytest
 from hypothesis import given
@@ -9,7 +10,14 @@ from hypothesis import strategies as st
 from ritma.accounts.models import Goal
 from ritma.catalogue.enums import Level
 from ritma.core.errors import ConflictError
-from ritma.plans.generation import Candidate, PlanPreferences, generate_plan
+from ritma.plans.generation import (
+    Candidate,
+    CandidateGroup,
+    PlanPreferences,
+    generate_plan,
+    list_slots,
+    shortlist_candidates,
+)
 
 MONDAY = date(2027, 1, 11)
 EVERY_DAY = list(range(7))
@@ -25,6 +33,16 @@ class_ids = count(1)
 
 def build_candidates(size=60, discipline="yoga", duration=30, intensity=2, place="home"):
     return [Candidate(next(class_ids), discipline, duration, intensity, place) for _ in range(size)]
+
+
+def build_group(size, **attributes):
+    candidates = build_candidates(size, **attributes)
+    return CandidateGroup([candidate.id for candidate in candidates], *candidates[0][1:])
+
+
+def build_shortlist(groups, seed=0, **preferences):
+    slots = list_slots(replace(PREFERENCES, training_days=EVERY_DAY, **preferences), MONDAY)
+    return shortlist_candidates(slots, groups, Random(seed))
 
 
 def generate_schedule(candidates, start_date=MONDAY, **preferences):
@@ -98,3 +116,25 @@ def test_any_discipline_is_the_last_fallback():
 def test_too_few_classes_is_a_conflict():
     with pytest.raises(ConflictError):
         generate_schedule(build_candidates(14), training_days=EVERY_DAY)
+
+
+def test_shortlist_keeps_one_closest_match_per_session():
+    groups = [build_group(500, duration=45), build_group(500, duration=35), build_group(20)]
+    durations = [candidate.duration_min for candidate in build_shortlist(groups)]
+    assert sorted(durations) == [30] * 20 + [35] * 36
+
+
+def test_shortlist_covers_each_duration_and_place_of_the_plan():
+    formats = {(20, "home"), (20, "gym"), (30, "home"), (30, "gym")}
+    groups = [build_group(100, duration=duration, place=place) for duration, place in formats]
+    shortlist = build_shortlist(groups, level=Level.BEGINNER, places=["home", "gym"])
+    assert {(candidate.duration_min, candidate.place) for candidate in shortlist} == formats
+
+
+def test_shortlist_keeps_other_disciplines_as_a_fallback():
+    assert len(build_shortlist([build_group(5), build_group(30, discipline="hiit")])) == 35
+
+
+def test_shortlist_differs_between_plans():
+    groups = [build_group(500)]
+    assert set(build_shortlist(groups, seed=1)) != set(build_shortlist(groups, seed=2))
