@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { TestAccount } from '@/e2e/support/accounts';
 import { locateClassTiles, locateGrid, openSampleClass } from '@/e2e/support/catalogue';
 import { expect, test } from '@/e2e/support/fixtures';
-import type { ClassPage, ProgramDetail, SessionOrigin } from '@/lib/api/generated';
+import type { ClassDetail, ClassPage, ProgramDetail, SessionOrigin } from '@/lib/api/generated';
 import { addDaysToKey, getToday } from '@/lib/dates/date-key';
 
 /** Returns the classes of the app's next list request whose query string contains `parameter`. */
@@ -78,6 +78,26 @@ test('mounted tiles stay bounded while she scrolls through many pages', async ({
   expect(await locateGrid(page).locator('img').count()).toBeLessThan(70);
   await openTab('Explore');
   await expect(page.getByRole('heading', { name: 'Programs' })).toBeInViewport();
+});
+
+test('going back from a class keeps her position in the grid', async ({
+  page,
+  signIn,
+  openTab,
+}) => {
+  const account = await signIn();
+  const { data: distantClass } = await account.api.get<ClassDetail>('/classes/80');
+  const tile = locateClassTiles(page).getByText(distantClass.title, { exact: true });
+  await openTab('Explore');
+  await expect(async () => {
+    await locateGrid(page).evaluate((grid) => (grid.scrollTop += grid.clientHeight / 2));
+    await expect(tile).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+
+  await tile.click();
+  await page.getByRole('heading', { name: 'Chapters' }).waitFor();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(tile).toBeInViewport();
 });
 
 test('Swap class replaces today’s class with one from a search', async ({ page, signIn }) => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PROGRAM_CARD_SIZE, ProgramCard } from '@/components/programs/program-card';
 import { PagedGrid } from '@/components/ui/paged-grid';
@@ -7,6 +8,8 @@ import { Screen } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
 import { LoadError, StateMessage } from '@/components/ui/state-message';
 import { useProgramList } from '@/hooks/use-catalogue';
+
+const CARD_MIN_HEIGHT = 190;
 
 export function ProgramsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +22,7 @@ export function ProgramsScreen(): ReactNode {
         query={programList}
         minTileWidth={PROGRAM_CARD_SIZE.width}
         skeletonAspectRatio={PROGRAM_CARD_SIZE.width / PROGRAM_CARD_SIZE.height}
-        renderTile={(program) => <ProgramCard program={program} />}
+        renderTile={(program) => <ProgramCard program={program} style={styles.card} />}
         emptyState={
           isLoadingError ? (
             <LoadError title={t('programs.listError')} error={error} onRetry={refetch} />
@@ -35,3 +38,5 @@ export function ProgramsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, minHeight: CARD_MIN_HEIGHT } });

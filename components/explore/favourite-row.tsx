@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ClassMetadata } from '@/components/classes/class-metadata';
 import { ClassRow } from '@/components/classes/class-row';
@@ -19,7 +20,7 @@ export function FavouriteRow({ classItem, isDownloaded }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { toggleFavourite } = useFavourite(classItem);
   return (
-    <Card>
+    <Card style={styles.card}>
       <ClassRow
         classItem={classItem}
         onPress={() => navigation.navigate('ClassDetail', { classId: classItem.id })}
@@ -45,3 +46,5 @@ export function FavouriteRow({ classItem, isDownloaded }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center' } });

@@ -27,7 +27,12 @@ export function ProgramCard({ program, style }: Props): ReactNode {
       onPress={() => navigation.navigate('ProgramDetail', { programId: id })}
       style={[styles.card, { backgroundColor: tint }, style]}
     >
-      <Artwork source={coverUrl} fallback={disciplineArtwork[disciplineId]} style={styles.cover} />
+      <Artwork
+        source={coverUrl}
+        fallback={disciplineArtwork[disciplineId]}
+        contentPosition="top"
+        style={styles.cover}
+      />
       <LinearGradient
         colors={[tint, `${tint}B3`, `${tint}00`]}
         locations={[0.26, 0.5, 0.7]}

@@ -34,12 +34,26 @@ type Props<Item> = {
   skeletonAspectRatio?: number;
 };
 
+/**
+ * Returns a key that changes whenever `itemCount` decreases. FlashList 2.0.2 throws if the layout
+ * event of a tile arrives after that tile's index is gone, which remounting the list avoids.
+ */
+function useListKey(itemCount: number): number {
+  const [state, setState] = useState({ itemCount, key: 0 });
+  if (itemCount !== state.itemCount) {
+    setState({ itemCount, key: itemCount < state.itemCount ? state.key + 1 : state.key });
+  }
+  return state.key;
+}
+
 /** A virtualized grid with as many columns as fit. It loads the next page near its end. */
 export function PagedGrid<Item extends { id: number }>(props: Props<Item>): ReactNode {
   const { items, renderTile, query, header, emptyState, resetKey } = props;
   const { fontScale } = useWindowDimensions();
   const { width, isWide, screenInset } = useLayout();
   const listRef = useRef<FlashListRef<Item>>(null);
+  // A list without a query keeps its scroll position when she removes an item.
+  const listKey = useListKey(query && items ? items.length : 0);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -71,6 +85,7 @@ export function PagedGrid<Item extends { id: number }>(props: Props<Item>): Reac
 
   return (
     <FlashList
+      key={listKey}
       ref={listRef}
       testID="paged-grid"
       data={items}
@@ -79,7 +94,7 @@ export function PagedGrid<Item extends { id: number }>(props: Props<Item>): Reac
       renderItem={({ item }) => <View style={styles.cell}>{renderTile(item)}</View>}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={<>{renderFooter()}</>}
-      ListFooterComponentStyle={[styles.cell, styles.footer]}
+      ListFooterComponentStyle={styles.cell}
       onEndReached={() => setItemCountAtEnd(items?.length ?? null)}
       onEndReachedThreshold={1}
       // FlashList would otherwise follow a tile that also occurs in the next search's results.
@@ -109,7 +124,6 @@ function SkeletonTiles({ rowCount, columnCount, aspectRatio }: SkeletonProps): R
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: CELL_INSET, minHeight: spacing.gapInline },
-  cell: { paddingHorizontal: CELL_INSET, paddingBottom: spacing.insetCard },
-  footer: { flexGrow: 1 },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_INSET, paddingBottom: spacing.insetCard },
   skeletonRows: { gap: spacing.insetScreen },
 });

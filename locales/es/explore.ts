@@ -22,7 +22,7 @@ export const explore: typeof english = {
   filters: {
     title: 'Filtros',
     titleWithCount: 'Filtros, {{count}} en uso',
-    reset: 'Restablecer',
+    reset: 'Borrar',
     clear: 'Quitar filtros',
     discipline: 'Disciplina',
     duration: 'Duración en minutos',
