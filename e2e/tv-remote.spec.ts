@@ -88,3 +88,17 @@ test('signing out on the TV removes it from her devices', async ({ page: tv }) =
     .poll(async () => (await api.get('/devices')).data.items)
     .toMatchObject([{ kind: 'mobile' }]);
 });
+
+test('screens open without the built-ins that Chromium 94 lacks', async ({ page: tv }) => {
+  await tv.addInitScript(`
+    delete Array.prototype.findLast;
+    delete Array.prototype.findLastIndex;
+    delete Array.prototype.toSorted;
+    delete window.structuredClone;
+  `);
+  await openPairedTv(tv);
+  await pressKeys(tv, 'Enter');
+  await waitForPlayback(tv);
+  await pressKeys(tv, 'Escape');
+  await expect(tv.getByRole('heading', { name: 'Your plan' })).toBeVisible();
+});

@@ -13,7 +13,6 @@ export const tvSizes = {
   icon: 32,
   focusBorder: 6,
   textMaxWidth: 880,
-  backdropWidth: 1280,
 };
 
 export const scrollTransition = { transitionProperty: 'transform', transitionDuration: '200ms' };

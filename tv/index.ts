@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import type { SessionServices } from '@/lib/auth/session';
 import { plainTokenStorage } from '@/lib/services/plain-token-storage';
 import { registerMediaKeys } from '@/tv/lib/platform';
+import { installPolyfills } from '@/tv/lib/polyfills';
 import { TvApp } from '@/tv/tv-app';
 
 const services: SessionServices = {
@@ -12,6 +13,7 @@ const services: SessionServices = {
   tokenStorage: plainTokenStorage,
 };
 
+installPolyfills();
 // A TV's screen reader follows the DOM focus. Lists scroll themselves, with transforms.
 initSpatialNavigation({ shouldFocusDOMNode: true, domNodeFocusOptions: { preventScroll: true } });
 registerMediaKeys();

@@ -18,6 +18,6 @@ export const pairing = {
   confirm: 'Yes, connect it',
   connected: 'Your TV is connected',
   connectedHint:
-    'Your plan will be on the big screen in a moment. You can sign the TV out from your devices at any time.',
+    'Your plan will be on the big screen in a moment. You can remove the TV whenever you like.',
   seeDevices: 'See my devices',
 };

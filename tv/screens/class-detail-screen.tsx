@@ -21,6 +21,7 @@ import { TvButton } from '@/tv/components/ui/tv-button';
 import { tvSizes } from '@/tv/constants';
 import type { TvScreenProps } from '@/tv/lib/routes';
 
+const BACKDROP_WIDTH = 1280;
 const CHAPTERS_HEIGHT = 230;
 
 export function ClassDetailScreen({ route, navigation }: TvScreenProps<'ClassDetail'>): ReactNode {
@@ -41,7 +42,7 @@ export function ClassDetailScreen({ route, navigation }: TvScreenProps<'ClassDet
       keyHandlers={{ back: navigation.goBack, play: playClass, playPause: playClass }}
       style={styles.screen}
     >
-      <Backdrop width={tvSizes.backdropWidth}>
+      <Backdrop width={BACKDROP_WIDTH}>
         <ClassCover classItem={classItem} isLarge />
       </Backdrop>
       <Column flex justify="center" gap="gapSection">

@@ -15,13 +15,15 @@ import { Backdrop } from '@/tv/components/ui/backdrop';
 import { TvButton } from '@/tv/components/ui/tv-button';
 import { tvSizes } from '@/tv/constants';
 
+const BACKDROP_WIDTH = 1680;
+
 export function ClassCompletion({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { classItem } = usePlayback().request;
   const name = useFirstName();
   return (
     <FocusScope keyHandlers={{ back: onClose, stop: onClose }} style={styles.screen}>
-      <Backdrop width={tvSizes.backdropWidth}>
+      <Backdrop width={BACKDROP_WIDTH} style={styles.backdrop}>
         <ClassCover classItem={classItem} isLarge />
       </Backdrop>
       <Column gap="insetCard" style={styles.texts}>
@@ -42,10 +44,11 @@ export function ClassCompletion({ onClose }: { onClose: () => void }): ReactNode
 const styles = StyleSheet.create({
   screen: {
     alignItems: 'flex-start',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     gap: tvSizes.badge,
     padding: spacing.insetTv,
     backgroundColor: darkTheme.colors.screenBackground,
   },
+  backdrop: { right: -3 * spacing.insetTv },
   texts: { width: tvSizes.textMaxWidth },
 });

@@ -25,7 +25,7 @@ export function Backdrop({ width, style, children }: Props): ReactNode {
       />
       <LinearGradient
         colors={[transparent, scrimLight, scrimStrong, screenBackground]}
-        locations={[0.48, 0.7, 0.88, 0.99]}
+        locations={[0.62, 0.8, 0.93, 0.99]}
         style={styles.fade}
       />
     </View>
