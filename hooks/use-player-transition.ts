@@ -68,8 +68,12 @@ export function usePlayerTransition(isExpanded: boolean, videoFrame: Frame): Pla
   const dragGesture = Gesture.Pan()
     .withTestId('player-drag')
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
-    .onUpdate(({ translationY }) => expansion.set(clamp(1 - translationY / dockTop, 0, 1)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      expansion.set(clamp(1 - translationY / dockTop, 0, 1));
+    })
     .onEnd(({ translationY, velocityY }, wasReleased) => {
+      'worklet';
       const isFarEnough = translationY > MINIMIZE_DISTANCE || velocityY > MINIMIZE_VELOCITY;
       if (wasReleased && isFarEnough) scheduleOnRN(minimizePlayer);
       else expansion.set(withTiming(1, TRANSITION));
