@@ -1,12 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { renderLauncher, startPlayback } from '@/__tests__/player/render-player';
 import { mockPlayableClass, pressButton } from '@/__tests__/support/playback';
 import { usePlayer } from '@/lib/player/player-store';
 
-const keepAwake = requireNativeModule('ExpoKeepAwake');
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+const wakeLockTags = new Set();
+jest.mocked(useKeepAwake).mockImplementation(function useFakeKeepAwake(tag) {
+  useEffect(() => {
+    wakeLockTags.add(tag);
+    return () => void wakeLockTags.delete(tag);
+  }, [tag]);
+});
+
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 beforeEach(async () => {
@@ -17,10 +27,9 @@ beforeEach(async () => {
 
 it('keeps the screen awake only while the class plays', async () => {
   await startPlayback();
-  expect(keepAwake.activate).toHaveBeenCalledTimes(1);
-  expect(keepAwake.deactivate).not.toHaveBeenCalled();
+  expect(wakeLockTags.size).toBe(1);
   await pressButton('Pause');
-  expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
+  expect(wakeLockTags.size).toBe(0);
 });
 
 it('minimizes on Android’s back button', async () => {
