@@ -37,6 +37,7 @@ class PlaybackPositionModel(LatestWriteModel):
     __tablename__ = "playback_positions"
     __table_args__ = (
         CheckConstraint("position_seconds BETWEEN 0 AND 86400", name="position_seconds"),
+        Index(None, "user_id", "updated_at"),
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)

@@ -18,6 +18,7 @@ from ritma.core.search import build_search_condition
 TEXT_ARRAY = ARRAY(Text)
 INTEGER_ARRAY = ARRAY(Integer)
 
+IS_LISTED = ClassModel.is_listed()
 # A condition applies when the parameter that is its key is present.
 CONDITIONS: dict[str, ColumnElement[bool]] = {
     "discipline": ClassModel.discipline_id == any_(bindparam("discipline", type_=TEXT_ARRAY)),
@@ -66,28 +67,30 @@ def build_parameters(filters: ClassFilters) -> dict[str, object]:
     return parameters
 
 
-def list_conditions(parameter_names: tuple[str, ...]) -> list[ColumnElement[bool]]:
-    conditions = [CONDITIONS[name] for name in parameter_names if name in CONDITIONS]
-    return [ClassModel.is_listed(), *conditions]
+async def build_conditions(
+    database: AsyncSession, parameters: dict[str, object], search_query: str
+) -> list[ColumnElement[bool]]:
+    conditions = [IS_LISTED, *(CONDITIONS[name] for name in parameters if name in CONDITIONS)]
+    if search_query:
+        conditions.append(
+            await build_search_condition(database, ClassModel.search_text, search_query)
+        )
+    return conditions
 
 
-@lru_cache(maxsize=512)
-def select_class_page(base_url: str, parameter_names: tuple[str, ...]) -> Select[*tuple[Any, ...]]:
-    return (
-        select_class_items(base_url)
-        .where(*list_conditions(parameter_names))
-        .order_by(ClassModel.published_at.desc(), ClassModel.id.desc())
+@lru_cache(maxsize=256)
+def select_class_page(base_url: str, *conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    newest_first = (ClassModel.published_at.desc(), ClassModel.id.desc())
+    # Selecting the ids first lets PostgreSQL skip non-matching classes within the covering index.
+    page_ids = (
+        select(ClassModel.id)
+        .where(*conditions)
+        .order_by(*newest_first)
         .limit(bindparam("row_count"))
+        .correlate(None)
     )
-
-
-async def apply_search(
-    database: AsyncSession, statement: Select[*tuple[Any, ...]], search_query: str
-) -> Select[*tuple[Any, ...]]:
-    if not search_query:
-        return statement
-    condition = await build_search_condition(database, ClassModel.search_text, search_query)
-    return statement.where(condition)
+    is_on_page = ClassModel.id == any_(func.array(page_ids.scalar_subquery()))
+    return select_class_items(base_url).where(is_on_page).order_by(*newest_first)
 
 
 async def search_classes(
@@ -98,8 +101,8 @@ async def search_classes(
     if query.cursor is not None:
         cursor = ClassCursor.decode_text(query.cursor)
         parameters |= {"cursor_published_at": cursor.published_at, "cursor_id": cursor.id}
-    statement = select_class_page(base_url, tuple(parameters))
-    rows = await fetch_rows(database, await apply_search(database, statement, query.q), parameters)
+    conditions = await build_conditions(database, parameters, query.q)
+    rows = await fetch_rows(database, select_class_page(base_url, *conditions), parameters)
     items = rows[: query.limit]
     next_cursor = None
     if len(rows) > query.limit:
@@ -109,6 +112,5 @@ async def search_classes(
 
 async def count_matching_classes(database: AsyncSession, filters: ClassFilters) -> int:
     parameters = build_parameters(filters)
-    statement = select(func.count()).where(*list_conditions(tuple(parameters)))
-    counts = await database.scalars(await apply_search(database, statement, filters.q), parameters)
-    return int(counts.one())
+    conditions = await build_conditions(database, parameters, filters.q)
+    return (await database.scalars(select(func.count()).where(*conditions), parameters)).one()

@@ -34,7 +34,22 @@ class ClassModel(PublishableModel):
             " AND video_key IS NOT NULL AND image_key IS NOT NULL)",
             name="released_class_has_media",
         ),
-        Index(None, "published_at", "id"),
+        # Lists and counts filter within this index, without reading the much wider rows.
+        Index(
+            "ix_classes_filters",
+            "published_at",
+            "id",
+            postgresql_include=[
+                "status",
+                "discipline_id",
+                "level",
+                "place",
+                "intensity",
+                "duration_min",
+                "equipment",
+                "search_text",
+            ],
+        ),
         Index(None, "discipline_id", "published_at", "id"),
         Index(None, "coach_id", "published_at", "id"),
         Index(

@@ -2,14 +2,32 @@
 
 import re
 import unicodedata
+from functools import cache
 from typing import Annotated
 
 from pydantic import AfterValidator, Field
-from sqlalchemy import ColumnElement, Text, and_, exists, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    case,
+    exists,
+    false,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from ritma.search.models import SearchWordModel
+
 MAX_SEARCH_WORDS = 8
+MAX_CORRECTIONS = 3
 
 
 def normalize_query(query: str) -> str:
@@ -21,20 +39,34 @@ def normalize_query(query: str) -> str:
 SearchQuery = Annotated[str, Field(max_length=100), AfterValidator(normalize_query)]
 
 
+@cache
+def select_spellings(table_name: str) -> Select[list[str]]:
+    """Return a statement with one row per word of `query`: the spellings to search for."""
+    word = func.split_search_words(func.unaccent(bindparam("query"))).column_valued("query_word")
+    known_word = SearchWordModel.word
+    is_in_table = SearchWordModel.table_name == table_name
+    occurs = exists().where(is_in_table, func.strpos(known_word, word) > 0)
+    corrections = (
+        select(known_word)
+        .where(is_in_table, word.bool_op("<%")(known_word))
+        .order_by(func.word_similarity(word, known_word).desc())
+        .fetch(MAX_CORRECTIONS, with_ties=True)
+    )
+    return select(case((occurs, array([word])), else_=func.array(corrections.scalar_subquery())))
+
+
+def contains_any(column: InstrumentedAttribute[str], spellings: list[str]) -> ColumnElement[bool]:
+    # With bound values, PostgreSQL would reuse one plan for both rare and common words.
+    patterns = (literal(spelling, literal_execute=True) for spelling in spellings)
+    return or_(false(), *map(column.contains, patterns))
+
+
 async def build_search_condition(
     database: AsyncSession, column: InstrumentedAttribute[str], query: str
 ) -> ColumnElement[bool]:
-    """Return a condition that requires every word of the non-empty `query` in `column`.
+    """Return a condition that requires every word of `query` in `column`.
 
-    A word that occurs in no row is treated as a typo and matched by trigram similarity.
+    A word that occurs in no row is treated as a typo of the most similar words that do.
     """
-    words = [func.unaccent(word, type_=Text) for word in query.split()]
-    occurrences = await database.execute(
-        select(*(exists().where(column.contains(word)) for word in words))
-    )
-    return and_(
-        *(
-            column.contains(word) if occurs else word.bool_op("<%")(column)
-            for word, occurs in zip(words, occurrences.one(), strict=True)
-        )
-    )
+    rows = await database.scalars(select_spellings(column.table.name), {"query": query})
+    return and_(true(), *(contains_any(column, spellings) for spellings in rows))

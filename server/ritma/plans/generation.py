@@ -47,7 +47,7 @@ class Candidate(NamedTuple):
 class CandidateGroup(NamedTuple):
     """Candidates that differ only in their ids."""
 
-    ids: list[int]
+    ids: Sequence[int]
     discipline_id: Discipline
     duration_min: int
     intensity: int

@@ -53,7 +53,9 @@ def test_filters_select_matching_classes(visitor, catalogue, parameters, expecte
         ("amara cycl", {"Coastal Ride"}),
         ("fuerza", {"Deadlifts"}),
         ("tabata%'; --\x00", {"Tabata"}),
+        ("sofai tabtaa", {"Tabata"}),
         ("swimming", set()),
+        ("core swimming", set()),
     ],
 )
 def test_search_matches_text_as_people_type_it(visitor, catalogue, query, expected):
@@ -65,6 +67,21 @@ def test_search_follows_a_renamed_coach(visitor, content):
     content.default_coach.display_name = "Grace Adeyemi"
     content.save_row(content.default_coach)
     assert list_titles(visitor, q="adeyemi") == {"Morning Flow"}
+
+
+def test_search_finds_a_word_after_punctuation(visitor, content):
+    content.create_class(title="After-Work Reset: 100%")
+    assert list_titles(visitor, q="wokr 100") == {"After-Work Reset: 100%"}
+
+
+def test_search_omits_a_draft_that_has_the_word(visitor, content):
+    content.create_class(title="Secret Launch", status="draft")
+    assert list_titles(visitor, q="launch") == set()
+
+
+def test_same_filter_applies_each_requests_own_values(visitor, catalogue):
+    titles = [list_titles(visitor, discipline=discipline) for discipline in ("yoga", "hiit")]
+    assert titles == [{"Core Flow"}, {"Tabata"}]
 
 
 def test_count_uses_the_same_filters(visitor, catalogue):

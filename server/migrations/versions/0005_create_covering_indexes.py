@@ -1,0 +1,38 @@
+"""Create the indexes for class filters and for the latest playback positions."""
+
+from alembic import op
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    op.create_index(
+        "ix_classes_filters",
+        "classes",
+        ["published_at", "id"],
+        postgresql_include=[
+            "status",
+            "discipline_id",
+            "level",
+            "place",
+            "intensity",
+            "duration_min",
+            "equipment",
+            "search_text",
+        ],
+        if_not_exists=True,
+    )
+    op.drop_index("ix_classes_published_at_id", if_exists=True)
+    op.create_index(
+        "ix_playback_positions_user_id_updated_at",
+        "playback_positions",
+        ["user_id", "updated_at"],
+        if_not_exists=True,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index("ix_playback_positions_user_id_updated_at")
+    op.create_index("ix_classes_published_at_id", "classes", ["published_at", "id"])
+    op.drop_index("ix_classes_filters")
