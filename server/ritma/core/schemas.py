@@ -14,8 +14,8 @@ class Schema(BaseModel):
 
 
 def clean_text(value: str) -> str:
-    """Remove surrounding whitespace and NUL characters, which PostgreSQL cannot store."""
-    return value.replace("\x00", "").strip()
+    """Remove surrounding whitespace, and what PostgreSQL cannot store: NULs and lone surrogates."""
+    return value.encode(errors="ignore").decode().replace("\x00", "").strip()
 
 
 def remove_duplicates(values: list[Item]) -> list[Item]:
