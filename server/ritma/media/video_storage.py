@@ -27,7 +27,8 @@ class VideoStorage(Protocol):
 
 
 class VideoFileResponse(FileResponse):
-    chunk_size = 256 * 1024
+    # Larger chunks raise throughput, but each viewer keeps about four of them in memory.
+    chunk_size = 128 * 1024
 
 
 class FileVideoStorage:
