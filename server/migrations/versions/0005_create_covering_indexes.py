@@ -1,4 +1,4 @@
-"""Create the indexes for class filters and for the latest playback positions."""
+"""Create the indexes for class filters, plan candidates and the latest playback positions."""
 
 from alembic import op
 
@@ -25,6 +25,13 @@ def upgrade() -> None:
     )
     op.drop_index("ix_classes_published_at_id", if_exists=True)
     op.create_index(
+        "ix_classes_plan_candidates",
+        "classes",
+        ["level", "discipline_id", "duration_min", "intensity", "place"],
+        postgresql_include=["id", "status", "published_at"],
+        if_not_exists=True,
+    )
+    op.create_index(
         "ix_playback_positions_user_id_updated_at",
         "playback_positions",
         ["user_id", "updated_at"],
@@ -34,5 +41,6 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index("ix_playback_positions_user_id_updated_at")
+    op.drop_index("ix_classes_plan_candidates")
     op.create_index("ix_classes_published_at_id", "classes", ["published_at", "id"])
     op.drop_index("ix_classes_filters")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.billing.models import SubscriptionModel
@@ -11,18 +11,20 @@ NO_ENTITLEMENT = Entitlement(
     status=EntitlementStatus.NONE, term=None, expires_at=None, will_renew=False, store=None
 )
 
+IS_CURRENT = and_(
+    SubscriptionModel.status.in_(ENTITLED_STATUSES), SubscriptionModel.expires_at > func.now()
+)
+SELECT_BEST_SUBSCRIPTION = (
+    select(SubscriptionModel, IS_CURRENT)
+    .where(SubscriptionModel.user_id == bindparam("user_id"))
+    .order_by(IS_CURRENT.desc(), SubscriptionModel.expires_at.desc())
+    .limit(1)
+)
+
 
 async def load_entitlement(database: AsyncSession, user_id: UUID) -> Entitlement:
     """Derive the entitlement from her best subscription. It lapses at `expires_at` unaided."""
-    is_current = and_(
-        SubscriptionModel.status.in_(ENTITLED_STATUSES), SubscriptionModel.expires_at > func.now()
-    )
-    result = await database.execute(
-        select(SubscriptionModel, is_current)
-        .where(SubscriptionModel.user_id == user_id)
-        .order_by(is_current.desc(), SubscriptionModel.expires_at.desc())
-        .limit(1)
-    )
+    result = await database.execute(SELECT_BEST_SUBSCRIPTION, {"user_id": user_id})
     row = result.first()
     if row is None:
         return NO_ENTITLEMENT

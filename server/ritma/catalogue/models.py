@@ -50,6 +50,16 @@ class ClassModel(PublishableModel):
                 "search_text",
             ],
         ),
+        # Plan generation reads its candidate groups from this index, in order.
+        Index(
+            "ix_classes_plan_candidates",
+            "level",
+            "discipline_id",
+            "duration_min",
+            "intensity",
+            "place",
+            postgresql_include=["id", "status", "published_at"],
+        ),
         Index(None, "discipline_id", "published_at", "id"),
         Index(None, "coach_id", "published_at", "id"),
         Index(

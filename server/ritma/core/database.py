@@ -14,8 +14,13 @@ from ritma.settings import Settings
 CONNECT_TIMEOUT_SECONDS = 5
 # The app waits 10 seconds for a response, so a longer wait for a pooled connection is useless.
 POOL_TIMEOUT_SECONDS = 8
-# A threshold of 0.4 lets "yoag" match "yoga".
-CONNECTION_OPTIONS = "-c timezone=UTC -c pg_trgm.word_similarity_threshold=0.4"
+CONNECTION_OPTIONS = (
+    "-c timezone=UTC"
+    # A threshold of 0.4 lets "yoag" match "yoga".
+    " -c pg_trgm.word_similarity_threshold=0.4"
+    # The default of 4 models a spinning disk, and makes counts ignore the covering index.
+    " -c random_page_cost=1.1"
+)
 
 
 class Base(DeclarativeBase):

@@ -6,6 +6,7 @@ from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.core.errors import InvalidFieldError
+from ritma.core.rows import fetch_rows
 from ritma.core.schemas import Schema
 
 
@@ -37,8 +38,8 @@ async def fetch_offset_page(
 ) -> dict[str, object]:
     """Return `items` and `next_cursor` for an ordered `statement` over a small table."""
     offset = 0 if query.cursor is None else OffsetCursor.decode_text(query.cursor).offset
-    rows = (await database.execute(statement.offset(offset).limit(query.limit + 1))).all()
+    rows = await fetch_rows(database, statement.offset(offset).limit(query.limit + 1))
     next_cursor = None
     if len(rows) > query.limit:
         next_cursor = OffsetCursor(offset=offset + query.limit).encode_text()
-    return {"items": [row._asdict() for row in rows[: query.limit]], "next_cursor": next_cursor}
+    return {"items": rows[: query.limit], "next_cursor": next_cursor}

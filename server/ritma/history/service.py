@@ -1,7 +1,8 @@
-from datetime import timedelta
+from datetime import date
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Integer, cast, func, literal, select, tuple_
+from sqlalchemy import Integer, Select, bindparam, cast, func, literal, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.activity.models import WorkoutLogModel
@@ -9,8 +10,21 @@ from ritma.activity.schemas import WorkoutLog
 from ritma.catalogue.classes import load_class_items
 from ritma.catalogue.models import ClassModel
 from ritma.core.pagination import Cursor, PageQuery
+from ritma.core.rows import fetch_rows
 from ritma.core.schemas import Timestamp
-from ritma.history.schemas import CoachTotal, HistoryTotals, WeekStreak, WorkoutLogPage
+from ritma.history.schemas import HistoryTotals, WorkoutLogPage
+
+SELECT_COACH_TOTALS = (
+    select(
+        ClassModel.coach_id,
+        func.count().label("class_count"),
+        func.sum(ClassModel.duration_min).label("minutes"),
+    )
+    .join(WorkoutLogModel)
+    .where(WorkoutLogModel.user_id == bindparam("user_id"))
+    .group_by(ClassModel.coach_id)
+    .order_by(ClassModel.coach_id)
+)
 
 
 class WorkoutLogCursor(Cursor):
@@ -18,44 +32,30 @@ class WorkoutLogCursor(Cursor):
     id: UUID
 
 
-async def load_latest_streak(
-    database: AsyncSession, *, user_id: UUID, week_starts_on: int
-) -> WeekStreak | None:
+@cache
+def select_latest_streak(week_starts_on: int) -> Select[date, date]:
+    """Return a statement for the last run of consecutive weeks in which `user_id` has a workout."""
     weekday = cast(func.date_part("dow", WorkoutLogModel.date), Integer)
-    week_start = WorkoutLogModel.date - (weekday + 7 - week_starts_on) % 7
-    active_weeks = set(
-        await database.scalars(
-            select(week_start).where(WorkoutLogModel.user_id == user_id).distinct()
-        )
+    week_start = (WorkoutLogModel.date - (weekday + 7 - week_starts_on) % 7).label("week_start")
+    weeks = (
+        select(week_start, func.lag(week_start).over(order_by=week_start).label("previous_start"))
+        .where(WorkoutLogModel.user_id == bindparam("user_id"))
+        .group_by(week_start)
+        .subquery()
     )
-    if not active_weeks:
-        return None
-    first_week = last_week = max(active_weeks)
-    while first_week - timedelta(weeks=1) in active_weeks:
-        first_week -= timedelta(weeks=1)
-    return WeekStreak(first_week=first_week, last_week=last_week)
+    starts_streak = (weeks.c.week_start - weeks.c.previous_start).is_distinct_from(7)
+    return select(
+        func.max(weeks.c.week_start).filter(starts_streak).label("first_week"),
+        func.max(weeks.c.week_start).label("last_week"),
+    ).having(func.count() > 0)
 
 
 async def load_history_totals(
     database: AsyncSession, *, user_id: UUID, week_starts_on: int
 ) -> HistoryTotals:
-    rows = await database.execute(
-        select(
-            ClassModel.coach_id,
-            func.count().label("class_count"),
-            func.sum(ClassModel.duration_min).label("minutes"),
-        )
-        .join(WorkoutLogModel)
-        .where(WorkoutLogModel.user_id == user_id)
-        .group_by(ClassModel.coach_id)
-        .order_by(ClassModel.coach_id)
-    )
-    return HistoryTotals(
-        coaches=[CoachTotal.model_validate(row) for row in rows],
-        latest_streak=await load_latest_streak(
-            database, user_id=user_id, week_starts_on=week_starts_on
-        ),
-    )
+    coaches = await fetch_rows(database, SELECT_COACH_TOTALS, {"user_id": user_id})
+    streaks = await database.execute(select_latest_streak(week_starts_on), {"user_id": user_id})
+    return HistoryTotals.model_validate({"coaches": coaches, "latest_streak": streaks.first()})
 
 
 async def load_workout_log_page(

@@ -56,7 +56,7 @@ async def load_candidate_groups(
             ClassModel.place.in_(preferences.places),
         )
         .group_by(*attributes)
-        .order_by(func.min(ClassModel.id))
+        .order_by(*attributes)
     )
     return [CandidateGroup(*row) for row in rows]
 

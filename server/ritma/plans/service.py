@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.accounts.users import lock_user
@@ -13,6 +13,10 @@ from ritma.plans.schemas import MAX_SESSIONS, PlannedSession, PlanUpdate
 
 MAX_PLAN_LENGTH_DAYS = MAX_SESSIONS * 7
 
+SELECT_CURRENT_PLAN = select(PlanModel).where(
+    PlanModel.user_id == bindparam("user_id"), PlanModel.status != PlanStatus.ARCHIVED
+)
+
 
 class PlanNotFoundError(NotFoundError):
     def __init__(self) -> None:
@@ -20,11 +24,7 @@ class PlanNotFoundError(NotFoundError):
 
 
 async def load_current_plan(database: AsyncSession, user_id: UUID) -> PlanModel | None:
-    plans = await database.scalars(
-        select(PlanModel).where(
-            PlanModel.user_id == user_id, PlanModel.status != PlanStatus.ARCHIVED
-        )
-    )
+    plans = await database.scalars(SELECT_CURRENT_PLAN, {"user_id": user_id})
     return plans.unique().one_or_none()
 
 

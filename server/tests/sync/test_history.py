@@ -34,3 +34,7 @@ def test_log_pages_run_from_newest_to_oldest(visitor, content):
     first = visitor.get("/workout-logs?limit=2").json()
     second = visitor.get("/workout-logs", params={"cursor": first["nextCursor"]}).json()
     assert [log["date"] for log in first["items"] + second["items"]] == dates
+
+
+def test_account_without_workouts_has_no_streak(visitor):
+    assert visitor.get_snapshot()["history"] == {"coaches": [], "latestStreak": None}
