@@ -1,3 +1,7 @@
+from datetime import date
+
+from pydantic import Field
+
 from ritma.accounts.schemas import UserProfile
 from ritma.activity.schemas import Favourite, PlaybackPosition, WorkoutLog
 from ritma.billing.schemas import Entitlement
@@ -12,6 +16,7 @@ from ritma.wellbeing.schemas import HydrationEntry, MoodEntry
 class Snapshot(Schema):
     """All member data that the app keeps offline. Every list is bounded."""
 
+    server_date: date = Field(description="The UTC date, against which the app checks its clock.")
     profile: UserProfile
     entitlement: Entitlement
     plan: Plan | None

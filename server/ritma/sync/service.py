@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
@@ -55,6 +56,7 @@ async def load_snapshot(
     class_ids.update(session.class_id for session in (plan.sessions if plan else []))
     return Snapshot.model_validate(
         {
+            "server_date": datetime.now(UTC).date(),
             "profile": user,
             "entitlement": await load_entitlement(database, user_id),
             "plan": plan,
