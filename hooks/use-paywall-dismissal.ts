@@ -23,6 +23,7 @@ export function usePaywallDismissal(): () => void {
 
   const handleMembershipStart = useEffectEvent(closePaywall);
   useEffect(() => {
+    // The Paywall may have opened because the stored entitlement is outdated.
     syncLoop.syncInBackground();
     return memberStore.subscribe((state, previousState) => {
       if (hasEntitlement(state) && !hasEntitlement(previousState)) handleMembershipStart();

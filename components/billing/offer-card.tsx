@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { formatPrice, getMonthlyPrice } from '@/lib/billing/prices';
 import { TERMS } from '@/lib/billing/products';
 import type { Offer } from '@/lib/services/billing';
@@ -26,6 +27,7 @@ type Props = {
 
 export function OfferCard({ offer, savingPercent, isCurrent, ...props }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { term, trial, formattedPrice, currencyCode } = offer;
   const monthlyPrice = formatPrice(getMonthlyPrice(offer), currencyCode);
   const details = [
@@ -51,7 +53,7 @@ export function OfferCard({ offer, savingPercent, isCurrent, ...props }: Props):
         </Row>
         <Row gap="gapInline" align="flex-start">
           <Text variant="bodySmall" color="textSubtle" style={styles.details}>
-            {details.join(' · ') || t('billing.noTrial')}
+            {details.join(isNarrow ? '\n' : ' · ') || t('billing.noTrial')}
           </Text>
           <Text variant="bodySmall" color="textSubtle" style={styles.period}>
             {t(`billing.periods.${term}`)}

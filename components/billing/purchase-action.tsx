@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import type { Checkout } from '@/hooks/use-checkout';
 import type { Term } from '@/lib/api/generated';
 import type { Offer } from '@/lib/services/billing';
@@ -24,7 +24,12 @@ export function PurchaseAction({ offer, currentTerm, checkout }: Props): ReactNo
   const isAlreadyPaid = kind === 'current' || checkout.notice === 'unverified';
   return (
     <>
-      <Text variant="bodySmall" color="textSubtle" isCentered>
+      <Text
+        variant="bodySmall"
+        color="textSubtle"
+        isCentered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {`${t(`billing.conditions.${kind}`, values)}\n${t('billing.renewal')}`}
       </Text>
       <Button

@@ -13,7 +13,7 @@ export function StoreLinks({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const { legalUrls } = useServices();
   return (
-    <Row wrap justify="center" style={styles.links}>
+    <Row wrap justify="space-evenly" style={styles.links}>
       <TextButton
         label={t(checkout.activeAction === 'restore' ? 'billing.restoring' : 'billing.restore')}
         disabled={checkout.activeAction !== null}
@@ -34,5 +34,5 @@ export function StoreLinks({ checkout }: { checkout: Checkout }): ReactNode {
 
 const styles = StyleSheet.create({
   // The buttons' touch targets already provide the vertical space.
-  links: { columnGap: spacing.insetScreen, marginVertical: -spacing.gapInline },
+  links: { columnGap: spacing.gapInline, marginVertical: -spacing.gapInline },
 });

@@ -32,7 +32,7 @@ export function MoodTrendCard(): ReactNode {
   return (
     <TrendCard
       title={t('history.moodTitle')}
-      summary={average ? t(`history.moods.${getMoodName(average)}`) : t('history.nothingLogged')}
+      summary={average ? t(`history.moods.${getMoodName(average)}`) : null}
       days={days}
       describeValue={(score) => t(`wellbeing.moods.${getMoodName(score)}`)}
     >

@@ -1,5 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -20,7 +21,8 @@ export function toWidthPercentage(dayCount: number): string {
 
 type Props = {
   title: string;
-  summary: string;
+  /** Null if none of `days` has an entry. */
+  summary: string | null;
   days: Trend['days'];
   /** Describes one day's value to a screen reader. */
   describeValue: (value: number) => string;
@@ -29,7 +31,9 @@ type Props = {
 };
 
 export function TrendCard({ title, summary, days, describeValue, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const { formatDateLabel } = useFormatter();
+  const headline = summary ?? t('history.nothingLogged');
   const descriptions = days.flatMap(({ date, value }) =>
     value === null ? [] : `${formatDateLabel(date, 'weekday')}: ${describeValue(value)}`,
   );
@@ -37,14 +41,15 @@ export function TrendCard({ title, summary, days, describeValue, children }: Pro
     <Card
       accessible
       role="img"
-      aria-label={[title, summary, ...descriptions].join('. ')}
+      aria-label={[title, headline, ...descriptions].join('. ')}
       style={styles.card}
     >
       <Column style={styles.heading}>
         <Text variant="bodySmall" color="textSubtle">
           {title}
         </Text>
-        <Text variant="header">{summary}</Text>
+        <Text variant="header">{headline}</Text>
+        {summary === null && <Text variant="bodySmall">{t('history.logHint')}</Text>}
       </Column>
       <Svg width="100%" height={TREND_CHART_HEIGHT}>
         {children}

@@ -25,9 +25,7 @@ export function WaterTrendCard(): ReactNode {
     <TrendCard
       title={t('history.waterTitle')}
       summary={
-        average
-          ? t('history.litresPerDay', { count: litres, litres: formatNumber(litres) })
-          : t('history.nothingLogged')
+        average ? t('history.litresPerDay', { count: litres, litres: formatNumber(litres) }) : null
       }
       days={days}
       describeValue={(amountMl) => `${formatNumber(amountMl)} ${t('wellbeing.millilitres')}`}

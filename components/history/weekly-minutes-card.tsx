@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeeklyMinutesChart } from '@/components/history/weekly-minutes-chart';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useMemberData } from '@/hooks/use-account';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter, useWeekStartsOn } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-today';
 import { listCompletedClasses, listWeeklyActivity, sumActivity } from '@/lib/history/activity';
@@ -13,6 +15,7 @@ import { listCompletedClasses, listWeeklyActivity, sumActivity } from '@/lib/his
 export function WeeklyMinutesCard(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const navigation = useAppNavigation();
   const logs = useMemberData((data) => data.workoutLogs);
   const classes = useMemberData((data) => data.classes);
   const today = useToday();
@@ -33,6 +36,13 @@ export function WeeklyMinutesCard(): ReactNode {
         </Text>
       </Column>
       <WeeklyMinutesChart weeks={weeks} />
+      {classCount === 0 && (
+        <Button
+          label={t('history.findClass')}
+          size="small"
+          onPress={() => navigation.navigate('Explore')}
+        />
+      )}
     </Card>
   );
 }

@@ -14,11 +14,11 @@ const AVATAR_SIZE = 64;
 /** Her name, level and goal. Pressing it edits the name. */
 export function ProfileIdentity(): ReactNode {
   const { t } = useTranslation();
-  const { displayName, email, goal, level } = useMemberData((data) => data.profile);
+  const { displayName, goal, level } = useMemberData((data) => data.profile);
   const [isEditing, setIsEditing] = useState(false);
   const title = displayName || t('profile.name.add');
   const subtitle =
-    goal && level ? `${t(`classes.levels.${level}`)} · ${t(`questionnaire.goals.${goal}`)}` : email;
+    goal && level && `${t(`classes.levels.${level}`)} · ${t(`questionnaire.goals.${goal}`)}`;
   const labelParts = [title, subtitle, displayName && t('profile.name.edit')];
   return (
     <>
@@ -38,7 +38,7 @@ export function ProfileIdentity(): ReactNode {
               </Text>
             ) : null}
           </Column>
-          <Icon name="pencil-outline" size={18} color="textSubtle" />
+          <Icon name="create-outline" color="textSubtle" />
         </Row>
       </Touchable>
       {isEditing && <NameDialog displayName={displayName} onClose={() => setIsEditing(false)} />}

@@ -1,3 +1,5 @@
+import { getLocales } from 'expo-localization';
+
 import type { Term } from '@/lib/api/generated';
 import type { Offer } from '@/lib/services/billing';
 
@@ -5,7 +7,8 @@ export const MONTHS_BY_TERM: Record<Term, number> = { monthly: 1, quarterly: 3, 
 
 /** Formats in the device's locale, not the app's language, to match the store's own prices. */
 export function formatPrice(price: number, currencyCode: string): string {
-  return price.toLocaleString(undefined, { style: 'currency', currency: currencyCode });
+  const [{ languageTag }] = getLocales();
+  return price.toLocaleString(languageTag, { style: 'currency', currency: currencyCode });
 }
 
 export function getMonthlyPrice({ price, term }: Offer): number {

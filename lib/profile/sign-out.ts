@@ -5,18 +5,20 @@ import { i18n } from '@/lib/i18n/i18n';
 import { usePreferences } from '@/lib/preferences/preferences-store';
 import type { Services } from '@/lib/services/services';
 
+export async function removeRemindersAndFiles(userId: string, services: Services): Promise<void> {
+  const { downloadStorage, notifier, reportError } = services;
+  await notifier.cancel().catch(reportError);
+  await downloadStorage.deleteAccountFiles(userId).catch(reportError);
+}
+
 /** Ends the session and erases the account from this device. A failed step does not stop the rest. */
 export async function eraseLocalAccount(account: Account, services: Services): Promise<void> {
-  const { downloadStorage, notifier, reportError } = services;
   // The session ends first, so that no screen or download writes after the erasure.
-  await endSession().catch(reportError);
+  await endSession().catch(services.reportError);
   usePreferences.setState(usePreferences.getInitialState());
-  await Promise.all([
-    // `endSession` erases nothing if a 401 has already closed the account.
-    account.storage.eraseItems().catch(reportError),
-    notifier.cancel().catch(reportError),
-    downloadStorage.deleteAccountFiles(account.userId).catch(reportError),
-  ]);
+  // `endSession` erases nothing if a 401 has already closed the account.
+  await account.storage.eraseItems().catch(services.reportError);
+  await removeRemindersAndFiles(account.userId, services);
 }
 
 /** Signs out, after asking if that would lose unsent changes or downloads. It works offline. */

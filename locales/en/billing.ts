@@ -46,7 +46,7 @@ export const billing = {
   },
   offline: {
     title: 'You’re offline',
-    message: 'Connect to the internet to see the prices and join.',
+    message: 'Connect to the internet to see the prices.',
   },
   storeFailed: 'The store couldn’t complete that. Please try again in a moment.',
   notices: {

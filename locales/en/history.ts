@@ -23,6 +23,7 @@ export const history = {
   litresPerDay_one: '{{litres}} litre a day',
   litresPerDay_other: '{{litres}} litres a day',
   nothingLogged: 'Nothing logged',
+  logHint: 'Add it on your Board',
   coaches: 'Your coaches',
   seeFewer: 'See fewer',
   emptyTitle: 'No classes yet',

@@ -62,7 +62,7 @@ export const profile = {
       lists: 'Your favourites and shopping list',
       downloads: 'This device’s downloads and reminders',
     },
-    signOutNote: 'You’ll be signed out on every phone, tablet and TV.',
+    signOutNote: 'You’ll be signed out on all your devices.',
     billingTitle: 'This doesn’t cancel your subscription.',
     billingMessage: 'Cancel it in {{store}} first, or you’ll keep being charged.',
     confirmTitle: 'Delete your account?',
@@ -74,7 +74,7 @@ export const profile = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Sorry about that. Your plan and your progress are safe.',
+    message: 'Sorry about that. Your progress is safe.',
     repeatedTitle: 'It happened again',
     repeatedMessage:
       'The data on this device may be damaged. We can load a fresh copy from your account.',

@@ -8,9 +8,9 @@ export const billing: typeof english = {
     change: 'Cambia tu suscripción',
   },
   benefits: {
-    classes: 'Todas las clases, y más cada semana',
-    menus: 'Menús semanales y listas de la compra',
-    devices: 'En móvil, tableta y TV, o sin conexión',
+    classes: 'Todas las clases y sus estrenos',
+    menus: 'Menús y listas de la compra',
+    devices: 'Móvil, tableta, TV y sin conexión',
   },
   terms: { monthly: 'Mensual', quarterly: 'Trimestral', semiannual: 'Semestral' },
   periods: { monthly: 'al mes', quarterly: 'cada 3 meses', semiannual: 'cada 6 meses' },
@@ -27,7 +27,7 @@ export const billing: typeof english = {
   conditions: {
     trial: '{{trial}}; luego, {{price}} {{period}}.',
     paid: '{{price}} {{period}}, desde hoy.',
-    change: '{{price}} {{period}} desde tu próxima renovación.',
+    change: '{{price}} {{period}} al renovar.',
     current: 'Elige otra opción para cambiar.',
   },
   renewal: 'Se renueva sola. Cancela cuando quieras.',
@@ -48,7 +48,7 @@ export const billing: typeof english = {
   },
   offline: {
     title: 'No tienes conexión',
-    message: 'Conéctate a internet para ver los precios y suscribirte.',
+    message: 'Conéctate a internet para ver los precios.',
   },
   storeFailed: 'La tienda no ha podido completarlo. Inténtalo de nuevo en un momento.',
   notices: {

@@ -25,6 +25,7 @@ export const history: typeof english = {
   litresPerDay_one: '{{litres}} litro al día',
   litresPerDay_other: '{{litres}} litros al día',
   nothingLogged: 'Sin registros',
+  logHint: 'Anótalo en Inicio',
   coaches: 'Tus entrenadoras',
   seeFewer: 'Ver menos',
   emptyTitle: 'Aún no hay clases',

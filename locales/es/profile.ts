@@ -64,7 +64,7 @@ export const profile: typeof english = {
       lists: 'Tus favoritas y tu lista de la compra',
       downloads: 'Las descargas y los recordatorios de este dispositivo',
     },
-    signOutNote: 'Se cerrará tu sesión en todos tus móviles, tabletas y televisores.',
+    signOutNote: 'Se cerrará tu sesión en todos tus dispositivos.',
     billingTitle: 'Esto no cancela tu suscripción.',
     billingMessage: 'Cancélala antes en {{store}} o se te seguirá cobrando.',
     confirmTitle: '¿Eliminar tu cuenta?',
@@ -77,7 +77,7 @@ export const profile: typeof english = {
   },
   crash: {
     title: 'Algo ha fallado',
-    message: 'Lo sentimos. Tu plan y tu progreso están a salvo.',
+    message: 'Lo sentimos. Tu progreso está a salvo.',
     repeatedTitle: 'Ha vuelto a pasar',
     repeatedMessage:
       'Puede que los datos de este dispositivo estén dañados. Podemos cargar una copia nueva desde tu cuenta.',
