@@ -109,6 +109,15 @@ describe('search', () => {
     expect(screen.getByText(pilates.title)).toBeOnTheScreen();
   });
 
+  it('survives a late layout event from a tile that the search removed', async () => {
+    await renderExplore();
+    const [secondCell] = screen.root.findAll(({ props }) => props.index === 1 && props.onLayout);
+    const { onLayout } = secondCell.props;
+    await userEvent.type(screen.getByRole('searchbox'), 'yoga');
+    await screen.findByText('1 class');
+    expect(() => onLayout({ nativeEvent: { layout: { width: 200, height: 100 } } })).not.toThrow();
+  });
+
   it('offers to clear a search without results', async () => {
     await renderExplore();
     await userEvent.type(screen.getByRole('searchbox'), 'zzz');

@@ -40,6 +40,7 @@ export function ClassBrowser(props: Props): ReactNode {
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const searchText = useDebouncedValue(inputText.trim());
+  const query = { ...filters, q: searchText };
   const hasFilters = countSelectedValues(filters) > 0;
   const isSearching = hasFilters || searchText !== '';
 
@@ -89,7 +90,7 @@ export function ClassBrowser(props: Props): ReactNode {
       />
       {isOnline ? (
         <CatalogueGrid
-          query={{ ...filters, q: searchText }}
+          query={query}
           title={t(isSearching ? 'explore.results' : 'explore.allClasses')}
           header={isSearching ? summary : highlights}
           headerClasses={isSearching ? undefined : highlightedClasses}
@@ -99,6 +100,7 @@ export function ClassBrowser(props: Props): ReactNode {
         />
       ) : (
         <PagedGrid
+          key={JSON.stringify(query)}
           items={searchOfflineClasses(offlineClasses, searchText, filters)}
           header={
             <Column gap="gapTight" style={styles.offlineHeader}>
