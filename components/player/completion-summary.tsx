@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ClassCover } from '@/components/classes/class-cover';
 import { CompletionStats, NextSessionCard } from '@/components/player/completion-progress';
 import { Artwork } from '@/components/ui/artwork';
 import { Button } from '@/components/ui/button';
@@ -71,7 +72,13 @@ export function CompletionSummary({ classItem }: { classItem: ClassItem }): Reac
       aria-label={t('player.classComplete')}
       style={[StyleSheet.absoluteFill, styles.screen]}
     >
-      {isSideBySide ? cover : <StatusBar style="light" />}
+      {isSideBySide ? (
+        <Column flex justify="center" style={styles.sidePane}>
+          <ClassCover isLarge classItem={classItem} style={styles.sideCover} />
+        </Column>
+      ) : (
+        <StatusBar style="light" />
+      )}
       <Column flex style={{ paddingBottom: bottom }}>
         <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
           {!isSideBySide && cover}
@@ -95,6 +102,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flexDirection: 'row', backgroundColor: colors.screenBackground },
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   cover: { flex: 1, minHeight: COVER_MIN_HEIGHT },
+  sidePane: { padding: spacing.insetTablet, backgroundColor: colors.brandTint },
+  sideCover: { borderRadius: radii.hero },
   content: { gap: spacing.gapStack, paddingVertical: spacing.insetScreen },
   overCover: {
     marginTop: -radii.sheet,
