@@ -13,7 +13,7 @@ from ritma.catalogue.schemas import ClassFilters, ClassPage, ClassPageQuery, Dur
 from ritma.core.pagination import Cursor
 from ritma.core.rows import fetch_rows
 from ritma.core.schemas import ContentId, Timestamp
-from ritma.core.search import build_search_condition
+from ritma.core.search import build_search_conditions, load_spellings
 
 TEXT_ARRAY = ARRAY(Text)
 INTEGER_ARRAY = ARRAY(Integer)
@@ -70,12 +70,12 @@ def build_parameters(filters: ClassFilters) -> dict[str, object]:
 async def build_conditions(
     database: AsyncSession, parameters: dict[str, object], search_query: str
 ) -> list[ColumnElement[bool]]:
-    conditions = [IS_LISTED, *(CONDITIONS[name] for name in parameters if name in CONDITIONS)]
-    if search_query:
-        conditions.append(
-            await build_search_condition(database, ClassModel.search_text, search_query)
-        )
-    return conditions
+    spellings = await load_spellings(database, ClassModel.search_text, search_query)
+    return [
+        IS_LISTED,
+        *(CONDITIONS[name] for name in parameters if name in CONDITIONS),
+        *build_search_conditions(ClassModel.search_text, spellings),
+    ]
 
 
 @lru_cache(maxsize=256)

@@ -9,7 +9,7 @@ from pydantic import AfterValidator, Field
 from sqlalchemy import (
     ColumnElement,
     Select,
-    and_,
+    SQLColumnExpression,
     bindparam,
     case,
     exists,
@@ -18,7 +18,6 @@ from sqlalchemy import (
     literal,
     or_,
     select,
-    true,
 )
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -55,18 +54,24 @@ def select_spellings(table_name: str) -> Select[list[str]]:
     return select(case((occurs, array([word])), else_=func.array(corrections.scalar_subquery())))
 
 
-def contains_any(column: InstrumentedAttribute[str], spellings: list[str]) -> ColumnElement[bool]:
-    # With bound values, PostgreSQL would reuse one plan for both rare and common words.
-    patterns = (literal(spelling, literal_execute=True) for spelling in spellings)
-    return or_(false(), *map(column.contains, patterns))
-
-
-async def build_search_condition(
+async def load_spellings(
     database: AsyncSession, column: InstrumentedAttribute[str], query: str
-) -> ColumnElement[bool]:
-    """Return a condition that requires every word of `query` in `column`.
+) -> list[list[str]]:
+    """Return the spellings to search `column` for, per word of `query`.
 
     A word that occurs in no row is treated as a typo of the most similar words that do.
     """
-    rows = await database.scalars(select_spellings(column.table.name), {"query": query})
-    return and_(true(), *(contains_any(column, spellings) for spellings in rows))
+    if not query:
+        return []
+    return list(await database.scalars(select_spellings(column.table.name), {"query": query}))
+
+
+def build_search_conditions(
+    text: SQLColumnExpression[str], spellings_per_word: list[list[str]]
+) -> list[ColumnElement[bool]]:
+    """Return one condition per word, which requires one of its spellings in `text`."""
+    # With bound values, PostgreSQL would reuse one plan for both rare and common words.
+    return [
+        or_(false(), *(text.contains(literal(word, literal_execute=True)) for word in spellings))
+        for spellings in spellings_per_word
+    ]

@@ -2,12 +2,12 @@ from collections import defaultdict
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.core.errors import NotFoundError
 from ritma.core.pagination import fetch_offset_page
-from ritma.core.search import build_search_condition
+from ritma.core.search import build_search_conditions, load_spellings
 from ritma.media.images import select_image_url
 from ritma.nutrition.models import IngredientModel, RecipeIngredientModel, RecipeModel
 from ritma.nutrition.schemas import (
@@ -39,23 +39,29 @@ def select_summaries(base_url: str) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_sort_keys(search_query: str) -> list[ColumnElement[Any]]:
+def build_sort_keys(spellings: list[list[str]]) -> list[ColumnElement[Any]]:
     """Sort title matches first, then every dish before the variations that share its image."""
     newest_first = (RecipeModel.published_at.desc(), RecipeModel.id.desc())
     image_rank = func.row_number().over(partition_by=RecipeModel.image_key, order_by=newest_first)
-    matches_title = func.unaccent(search_query).bool_op("<%")(func.unaccent(RecipeModel.title))
+    if not spellings:
+        return [image_rank, *newest_first]
+    title = func.lower(func.unaccent(RecipeModel.title))
+    matches_title = case((and_(*build_search_conditions(title, spellings)), 1), else_=0)
     return [matches_title.desc(), image_rank, *newest_first]
 
 
 async def search_recipes(
     database: AsyncSession, *, base_url: str, query: RecipePageQuery, is_entitled: bool
 ) -> RecipePage:
-    conditions = [RecipeModel.is_listed(), RecipeModel.diet_tags.contains(query.diet_tag)]
-    if query.q:
-        conditions.append(await build_search_condition(database, RecipeModel.search_text, query.q))
+    spellings = await load_spellings(database, RecipeModel.search_text, query.q)
+    conditions = [
+        RecipeModel.is_listed(),
+        RecipeModel.diet_tags.contains(query.diet_tag),
+        *build_search_conditions(RecipeModel.search_text, spellings),
+    ]
     statement = select_summaries(base_url) if is_entitled else select_previews(base_url)
     page = await fetch_offset_page(
-        database, statement.where(*conditions).order_by(*build_sort_keys(query.q)), query
+        database, statement.where(*conditions).order_by(*build_sort_keys(spellings)), query
     )
     total_count = await database.scalar(select(func.count()).where(*conditions))
     return RecipePage.model_validate(page | {"total_count": total_count})

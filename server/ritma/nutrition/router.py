@@ -6,7 +6,7 @@ from ritma.accounts.dependencies import require_session
 from ritma.billing.dependencies import CurrentEntitlement, require_entitlement
 from ritma.core.pagination import PageQuery
 from ritma.core.schemas import ContentId
-from ritma.dependencies import BaseUrl, Database
+from ritma.dependencies import BaseUrl, Database, use_autocommit
 from ritma.nutrition.articles import load_article, load_article_page
 from ritma.nutrition.meal_plans import load_meal_plan, load_meal_plan_page
 from ritma.nutrition.recipes import load_recipe, search_recipes
@@ -21,7 +21,9 @@ from ritma.nutrition.schemas import (
     RecipePreview,
 )
 
-router = APIRouter(tags=["nutrition"], dependencies=[Depends(require_session)])
+router = APIRouter(
+    tags=["nutrition"], dependencies=[Depends(use_autocommit), Depends(require_session)]
+)
 
 
 @router.get("/recipes")

@@ -30,12 +30,13 @@ async def upsert_items(
 ) -> None:
     """Insert `items` unchecked. An existing item takes the new content and keeps `checked`."""
     rows_by_id = {item.id: item.model_dump() | {"user_id": user_id} for item in items}
-    statement = insert(ShoppingItemModel).values(list(rows_by_id.values()))
+    statement = insert(ShoppingItemModel).execution_options(render_nulls=True)
     await database.execute(
         statement.on_conflict_do_update(
             index_elements=["user_id", "id"],
             set_={name: statement.excluded[name] for name in ShoppingItemContent.model_fields},
-        )
+        ),
+        list(rows_by_id.values()),
     )
     counts = await database.scalars(
         select(func.count()).where(ShoppingItemModel.user_id == user_id)

@@ -1,8 +1,9 @@
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -11,6 +12,7 @@ from ritma.activity.models import FavouriteModel, PlaybackPositionModel, Workout
 from ritma.activity.service import MAX_FAVOURITES
 from ritma.billing.entitlements import load_entitlement
 from ritma.catalogue.classes import load_class_items
+from ritma.core.rows import fetch_rows
 from ritma.history.service import load_history_totals
 from ritma.plans.service import load_current_plan
 from ritma.shopping.models import ShoppingItemModel
@@ -23,15 +25,24 @@ MAX_WORKOUT_LOGS = 180
 MAX_PLAYBACK_POSITIONS = 50
 
 
+@cache
+def select_latest_rows(
+    sort_column: InstrumentedAttribute[Any], limit: int
+) -> Select[*tuple[Any, ...]]:
+    columns = sort_column.table.c
+    return (
+        select(*(column for column in columns if column is not columns.user_id))
+        .where(columns.user_id == bindparam("user_id"))
+        .order_by(columns[sort_column.key].desc())
+        .limit(limit)
+    )
+
+
 async def load_latest_rows(
     database: AsyncSession, user_id: UUID, *, sort_column: InstrumentedAttribute[Any], limit: int
 ) -> list[dict[str, Any]]:
     """Return her `limit` rows with the greatest `sort_column`, from that column's table."""
-    table = sort_column.table
-    rows = await database.execute(
-        select(table).where(table.c.user_id == user_id).order_by(sort_column.desc()).limit(limit)
-    )
-    return [row._asdict() for row in rows]
+    return await fetch_rows(database, select_latest_rows(sort_column, limit), {"user_id": user_id})
 
 
 async def load_snapshot(

@@ -44,6 +44,11 @@ def test_title_matches_precede_ingredient_matches(member, content, rice):
     assert list_titles(member, q="rice") == ["Rice Pudding", "Curry"]
 
 
+def test_search_for_an_unknown_word_is_empty(member, content):
+    content.create_recipe(title="Pancakes")
+    assert list_titles(member, q="pancakes zzzz") == []
+
+
 def test_diet_tags_combine_with_and(member, content, rice, wheat, chicken):
     for ingredient in (rice, wheat, chicken):
         content.create_recipe([(ingredient, 100, "g")], title=ingredient.name)
