@@ -1,11 +1,9 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { darkTheme } from '@/constants/theme';
 import { useMemberState } from '@/hooks/use-account';
-import { usePlanAdvancement } from '@/hooks/use-plan-advancement';
-import { answerConfirmation } from '@/lib/feedback/confirmation';
 import { usePeriodicSync } from '@/tv/hooks/use-periodic-sync';
 import type { TvRoutes } from '@/tv/lib/routes';
 import { ClassDetailScreen } from '@/tv/screens/class-detail-screen';
@@ -23,7 +21,6 @@ const NAVIGATION_THEME = {
 const Stack = createNativeStackNavigator<TvRoutes>();
 
 function TvNavigator(): ReactNode {
-  usePlanAdvancement();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -38,7 +35,5 @@ function TvNavigator(): ReactNode {
 export function SignedInApp(): ReactNode {
   const hasSnapshot = useMemberState((state) => state.snapshot !== null);
   usePeriodicSync(SYNC_INTERVAL_MS);
-  // A revocation dismisses any open dialog.
-  useEffect(() => () => answerConfirmation(false), []);
   return hasSnapshot ? <TvNavigator /> : <FirstSyncScreen />;
 }

@@ -23,6 +23,12 @@ it('completes no session of another day by itself', () => {
   expect(findSessionToComplete(plan, { classId: 2, today })).toBeUndefined();
 });
 
+it('completes the shifted session when the class was started from its skipped record', () => {
+  const record = buildSession('record', today, { classId: 2, status: 'skipped' });
+  const finished = { classId: 2, startedFromSessionId: 'record', today };
+  expect(findSessionToComplete(buildPlan([record, plan.sessions[1]]), finished)).toBe('friday');
+});
+
 it('gives the done session the log’s class and date', () => {
   const { sessions } = completeSession(plan, { sessionId: 'friday', classId: 7, date: today });
   expect(sessions[1]).toEqual(buildSession('friday', today, { classId: 7, status: 'done' }));

@@ -121,6 +121,10 @@ describe('Edit schedule', () => {
     expect(rescheduleTo([2, 6]).sessions[0].time).toBe('07:00');
   });
 
+  it('takes back an extension that the new days make unnecessary', () => {
+    expect(rescheduleTo([2], { ...PLAN, endDate: '2027-06-01' }).endDate).toBe(PLAN.endDate);
+  });
+
   it('leaves done sessions unchanged', () => {
     const done = buildSession('done', '2027-01-08', { status: 'done' });
     expect(rescheduleTo([2], buildPlan([done, ...WEEK])).sessions[0]).toEqual(done);

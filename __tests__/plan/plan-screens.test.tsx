@@ -111,6 +111,12 @@ describe('carry-over', () => {
     expect(account.memberStore.getState().outbox).toMatchObject([{ edit: { kind: 'advance' } }]);
   });
 
+  it('is not stored while the device’s date disagrees with the server’s', async () => {
+    jest.setSystemTime(new Date('2027-06-01T09:00:00'));
+    const { account } = await renderScreen(AdvancingPlanScreen, { snapshot: overdue });
+    expect(account.memberStore.getState().outbox).toEqual([]);
+  });
+
   it('is only displayed for a visitor', async () => {
     const { account } = await renderScreen(AdvancingPlanScreen, {
       snapshot: { ...overdue, entitlement: visitorEntitlement },

@@ -67,6 +67,7 @@ export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlem
 
 export function buildSnapshot(overrides: Partial<Snapshot> = {}): Snapshot {
   return {
+    serverDate: '2027-01-11',
     profile: {
       id: 'hannah',
       email: 'hannah@example.com',

@@ -15,7 +15,7 @@ jest.mock(
 jest.mock('expo-video', () => jest.requireActual('@/__tests__/support/expo-video-mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => {
-  const locales = [{ languageCode: 'en', regionCode: 'GB' }];
+  const locales = [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }];
   const calendars = [{ firstWeekday: 2, uses24hourClock: true }];
   return {
     getLocales: () => locales,

@@ -11,9 +11,8 @@ import { Card } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
 import { LEVELS } from '@/lib/catalogue/options';
+import { PLAN_WEEK_COUNT } from '@/lib/plan/scheduling';
 import { GOALS, PLACES, type Answers, type Step } from '@/lib/questionnaire/validation';
-
-const PLAN_WEEK_COUNT = 8;
 
 const ICONS = {
   getStronger: 'barbell-outline',

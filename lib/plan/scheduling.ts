@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import type { Plan, PlannedSession } from '@/lib/api/generated';
 import { addDaysToKey, getLatestDate, getWeekday, type DateKey } from '@/lib/dates/date-key';
 import {
@@ -6,6 +8,8 @@ import {
   removeSessions,
   upsertSessions,
 } from '@/lib/plan/sessions';
+
+export const PLAN_WEEK_COUNT = 8;
 
 export type Schedule = Pick<Plan, 'trainingDays' | 'preferredTime'>;
 
@@ -58,5 +62,8 @@ export function reschedulePlan(plan: Plan, schedule: Schedule, today: DateKey): 
   const hasSameDays =
     [...plan.trainingDays].sort().join() === [...schedule.trainingDays].sort().join();
   const retimed = upsertSessions({ ...plan, ...schedule }, pending);
-  return hasSameDays ? retimed : insertWithShift(retimed, future, today);
+  if (hasSameDays) return retimed;
+  // More training days can make an earlier extension unnecessary.
+  const endDate = getLatestDate(addDaysToKey(plan.startDate, PLAN_WEEK_COUNT * daysInWeek), today);
+  return insertWithShift({ ...retimed, endDate }, future, today);
 }
