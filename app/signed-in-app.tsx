@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { DisclaimerScreen } from '@/app/auth/disclaimer-screen';
 import { FirstSyncScreen } from '@/app/auth/first-sync-screen';
@@ -8,10 +7,12 @@ import { ThemedNavigationContainer } from '@/app/navigation/themed-navigation-co
 import { DownloadsProvider } from '@/components/downloads/downloads-provider';
 import { PlayerHost } from '@/components/player/player-host';
 import { AccountProvider } from '@/components/sync/account-provider';
+import { ModalHost } from '@/components/ui/modal-host';
 import { useMemberData, useMemberState, useQueueOperation } from '@/hooks/use-account';
 import { usePlanAdvancement } from '@/hooks/use-plan-advancement';
 import { usePurchaseRecovery } from '@/hooks/use-purchase-recovery';
 import { useReminderScheduling } from '@/hooks/use-reminders';
+import { useRevocationCleanup } from '@/hooks/use-revocation-cleanup';
 import type { Account } from '@/lib/auth/session';
 import { usePreferences } from '@/lib/preferences/preferences-store';
 
@@ -42,11 +43,11 @@ function LoadedApp(): ReactNode {
   if (!hasAcceptedDisclaimer && disclaimerAcceptedAt === null) return <DisclaimerScreen />;
   return (
     <ThemedNavigationContainer initialState={isNewUser ? NEW_USER_STATE : undefined}>
-      <Portal.Host>
+      <ModalHost>
         <PlayerHost>
           <RootNavigator />
         </PlayerHost>
-      </Portal.Host>
+      </ModalHost>
       <BackgroundTasks />
     </ThemedNavigationContainer>
   );
@@ -54,6 +55,7 @@ function LoadedApp(): ReactNode {
 
 function SnapshotSwitch(): ReactNode {
   const hasSnapshot = useMemberState((state) => state.snapshot !== null);
+  useRevocationCleanup();
   if (!hasSnapshot) return <FirstSyncScreen />;
   return (
     <DownloadsProvider>

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePlan } from '@/hooks/use-plan';
 import { useServices } from '@/hooks/use-services';
-import { useSession } from '@/lib/auth/session';
 import { usePreferences } from '@/lib/preferences/preferences-store';
 import { listReminderDates } from '@/lib/reminders/reminder-dates';
 import type { NotificationPermission } from '@/lib/services/notifier';
@@ -62,11 +61,6 @@ export function useReminderScheduling(): void {
         : notifier.cancel();
     update.catch(reportError);
   }, [notifier, reportError, plan, isEnabled, permission, language, timeZone]);
-
-  useEffect(
-    () => useSession.subscribe(({ account }) => account || notifier.cancel().catch(reportError)),
-    [notifier, reportError],
-  );
 
   useEffect(
     () =>

@@ -5,12 +5,14 @@ import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
 import { buildSnapshot } from '@/__tests__/support/builders';
 import { createTestServices } from '@/__tests__/support/services';
 import { App } from '@/app/app';
+import { useFakeNotifier } from '@/dev/fakeNotifier';
 import { clearLinkAttempt } from '@/lib/auth/email-link';
+import { useSession } from '@/lib/auth/session';
 
 const LINK = 'https://api.ritma.test/sign-in?language=en&token=abc-123';
 
-async function renderApp() {
-  render(<App services={createTestServices()} />);
+async function renderApp(services = createTestServices()) {
+  render(<App services={services} />);
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
@@ -110,4 +112,30 @@ it('shows the server’s message for a used link', async () => {
   Linking.getInitialURL.mockResolvedValue(LINK);
   await renderApp();
   expect(await screen.findByText('Already used.')).toBeOnTheScreen();
+});
+
+describe('when the server ends the session', () => {
+  const services = createTestServices();
+
+  beforeEach(async () => {
+    Linking.getInitialURL.mockResolvedValue(LINK);
+    await renderApp(services);
+    await screen.findByText('No plan yet');
+    services.downloadStorage.deleteAccountFiles = jest.fn(async () => {});
+    useFakeNotifier.setState({ calls: [] });
+    apiMock.onGet(/^\/sync/).reply(401);
+    await act(async () => useSession.getState().account.syncLoop.syncInBackground());
+  });
+
+  it('returns to Welcome and says why', () => {
+    expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
+  });
+
+  it('cancels the reminders', () => {
+    expect(useFakeNotifier.getState().calls).toEqual([{ method: 'cancel' }]);
+  });
+
+  it('deletes the downloaded files', () => {
+    expect(services.downloadStorage.deleteAccountFiles).toHaveBeenCalledWith('hannah');
+  });
 });

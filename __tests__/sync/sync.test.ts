@@ -224,6 +224,10 @@ describe('a 401', () => {
     ]);
   });
 
+  it('erases the rest of her data from the device', async () => {
+    expect(await AsyncStorage.getItem(STORE_KEY)).not.toContain('hannah@example.com');
+  });
+
   it('never gives unsent logs to another account', async () => {
     await signInAs('lucia');
     expect([...getMemberData().workoutLogs, ...apiMock.history.post]).toEqual([]);

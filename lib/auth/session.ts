@@ -2,12 +2,13 @@ import { create } from 'zustand';
 
 import type { SessionToken } from '@/lib/api/generated';
 import { configureApi } from '@/lib/api/http';
+import { answerConfirmation } from '@/lib/feedback/confirmation';
 import { showError } from '@/lib/feedback/toast';
 import { getWeekStartsOn } from '@/lib/i18n/device-locale';
 import type { Services } from '@/lib/services/services';
 import type { TokenStorage } from '@/lib/services/token-storage';
 import { openStorage, type KeyValueStorage } from '@/lib/storage/key-value-storage';
-import { openMemberStore, type MemberStore } from '@/lib/sync/member-store';
+import { MEMBER_STORE_KEY, openMemberStore, type MemberStore } from '@/lib/sync/member-store';
 import { createSyncLoop, type SyncLoop } from '@/lib/sync/sync-loop';
 
 export type SessionServices = Pick<Services, 'apiUrl' | 'tokenStorage'>;
@@ -29,8 +30,12 @@ export const useSession = create<SessionState>(() => ({ account: null, wasRevoke
 
 let tokenStorage: TokenStorage;
 
+function openAccountStorage(userId: string): KeyValueStorage {
+  return openStorage(`account.${userId}`);
+}
+
 async function openAccount(session: SessionToken): Promise<void> {
-  const storage = openStorage(`account.${session.userId}`);
+  const storage = openAccountStorage(session.userId);
   const memberStore = await openMemberStore(storage);
   const syncLoop = createSyncLoop(memberStore, { getWeekStartsOn, onRefused: showError });
   useSession.setState({
@@ -43,8 +48,21 @@ async function closeAccount({ wasRevoked }: { wasRevoked: boolean }): Promise<vo
   const { account } = useSession.getState();
   account?.syncLoop.stopSync();
   account?.storage.closeStorage();
+  answerConfirmation(false);
   useSession.setState({ account: null, wasRevoked });
   await tokenStorage.deleteValue();
+}
+
+/** Erases everything but the outbox, which the account's next sign-in on this device uploads. */
+async function handleRevocation(): Promise<void> {
+  const { account } = useSession.getState();
+  if (!account) return;
+  await closeAccount({ wasRevoked: true });
+  const { outbox } = account.memberStore.getState();
+  const storage = openAccountStorage(account.userId);
+  if (outbox.length === 0) return storage.eraseItems();
+  await storage.eraseItems({ exceptKey: MEMBER_STORE_KEY });
+  (await openMemberStore(storage)).setState({ snapshot: null, outbox });
 }
 
 async function readStoredSession(): Promise<SessionToken | null> {
@@ -62,8 +80,7 @@ export async function restoreSession(services: SessionServices): Promise<void> {
   configureApi({
     apiUrl: services.apiUrl,
     getToken: () => useSession.getState().account?.token,
-    // The account's storage is kept, so its next sign-in uploads the outbox.
-    onUnauthorized: () => void closeAccount({ wasRevoked: true }),
+    onUnauthorized: () => void handleRevocation(),
   });
   const session = await readStoredSession();
   if (session) await openAccount(session);

@@ -9,7 +9,7 @@ export type KeyValueStorage = {
   /** Ignores all later writes. */
   closeStorage: () => void;
   /** Removes every key of the namespace. */
-  eraseItems: () => Promise<void>;
+  eraseItems: (options?: { exceptKey: string }) => Promise<void>;
 };
 
 /** Returns AsyncStorage limited to `namespace`. Failed writes go to `useStorageHealth`. */
@@ -31,9 +31,11 @@ export function openStorage(namespace: string): KeyValueStorage {
     closeStorage: () => {
       isClosed = true;
     },
-    eraseItems: async () => {
-      const keys = await AsyncStorage.getAllKeys();
-      await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+    eraseItems: async (options) => {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      await AsyncStorage.multiRemove(
+        keys.filter((key) => key.slice(prefix.length) !== options?.exceptKey),
+      );
     },
   };
 }

@@ -7,6 +7,7 @@ import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 import { useStorageHealth } from '@/lib/storage/storage-health';
 import { applyOperations, OPERATION_TYPES, type Operation } from '@/lib/sync/operations';
 
+export const MEMBER_STORE_KEY = 'member';
 const STORE_VERSION = 1;
 
 type PersistedState = {
@@ -59,7 +60,7 @@ export async function openMemberStore(storage: KeyValueStorage): Promise<MemberS
     persist<MemberState, [], [], unknown>(
       () => ({ snapshot: null, outbox: [], entitlementCheckedAt: 0, syncError: null }),
       {
-        name: 'member',
+        name: MEMBER_STORE_KEY,
         version: STORE_VERSION,
         storage: createJSONStorage(() => storage),
         skipHydration: true,
