@@ -35,6 +35,12 @@ const config: ExpoConfig = {
   android: {
     package: APP_IDENTIFIER,
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       backgroundColor: BRAND_COLOR,
       foregroundImage: './assets/images/adaptive-icon.png',

@@ -35,8 +35,9 @@ export function usePlaybackSession(
   const uri = useStore(controller.store, (state) => state.source?.uri);
   const metadata = { title, artist: coachName, artwork: coverUrl };
   const player = useVideoPlayer(uri ? { uri, metadata } : null, (newPlayer) => {
-    newPlayer.staysActiveInBackground = !request.isPreview;
-    newPlayer.showNowPlayingNotification = uri !== undefined && !request.isPreview;
+    const isFullClass = uri !== undefined && !request.isPreview;
+    newPlayer.staysActiveInBackground = isFullClass;
+    newPlayer.showNowPlayingNotification = isFullClass;
     newPlayer.allowsExternalPlayback = true;
   });
 

@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDownloadQueue } from '@/hooks/use-downloads';
 import { usePlaybackSession, type PlaybackSession } from '@/hooks/use-playback-session';
+import { useResumePosition } from '@/hooks/use-resume-position';
 import { SubscriptionRequiredError, type PlaybackRequest } from '@/lib/player/playback-source';
 import { closePlayer, showCompletionSummary, usePlayer } from '@/lib/player/player-store';
 import { loadPreferredSource } from '@/lib/player/source-loader';
@@ -18,6 +19,7 @@ export function usePlayerSession(request: PlaybackRequest): PlaybackSession {
   const session = usePlaybackSession(request, () =>
     loadPreferredSource(request, account, findLocalSource),
   );
+  const resumeSeconds = useResumePosition(request.classItem.id);
   const isExpanded = usePlayer((player) => player.isExpanded);
   const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
@@ -30,7 +32,10 @@ export function usePlayerSession(request: PlaybackRequest): PlaybackSession {
 
   // A new request for the open class continues it on the same player.
   const continuePlayback = useEffectEvent(({ startSeconds }: PlaybackRequest) => {
+    const { isPaused, isCompleted } = session.store.getState();
     if (startSeconds !== undefined) session.seekTo(startSeconds);
+    // Another device may have continued the class since she paused it here.
+    else if (isPaused && !isCompleted && resumeSeconds > 0) session.seekTo(resumeSeconds);
     if (session.store.getState().status === 'failed') void session.loadVideo();
     else session.setPaused(false);
   });

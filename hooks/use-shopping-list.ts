@@ -42,10 +42,23 @@ export function useShoppingEditor(): ShoppingEditor {
     return hasCapacity;
   }
 
+  function setChecked(ids: string[], checked: boolean): void {
+    queueOperation({ type: 'checkShoppingItems', operationId: randomUUID(), ids, checked });
+  }
+
   return {
     addItems: (items) => {
       if (!checkCapacity(upsertItems(currentItems, items))) return false;
       queueOperation({ type: 'saveShoppingItems', operationId: randomUUID(), items });
+      // An item that she bought earlier has to be bought again.
+      const boughtItems = currentItems.filter(
+        ({ id, checked }) => checked && items.some((item) => item.id === id),
+      );
+      if (boughtItems.length > 0)
+        setChecked(
+          boughtItems.map(({ id }) => id),
+          false,
+        );
       return true;
     },
     replaceMenu: (items) => {
@@ -55,12 +68,7 @@ export function useShoppingEditor(): ShoppingEditor {
     },
     toggleRow: ({ itemIds: ids, checked }) => {
       void Haptics.selectionAsync();
-      queueOperation({
-        type: 'checkShoppingItems',
-        operationId: randomUUID(),
-        ids,
-        checked: !checked,
-      });
+      setChecked(ids, !checked);
     },
     deleteRows: (rows) => {
       const ids = rows.flatMap((row) => row.itemIds);

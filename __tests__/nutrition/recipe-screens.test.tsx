@@ -42,6 +42,16 @@ describe('Recipe', () => {
     expect(screen.getByRole('button', { name: 'View shopping list' })).toBeOnTheScreen();
   });
 
+  it('unchecks the ingredients when she adds a recipe that she has shopped for', async () => {
+    const { account, getMemberData } = await renderRecipe();
+    await userEvent.press(screen.getByRole('button', { name: 'Add to shopping list' }));
+    const ids = getMemberData().shoppingItems.map(({ id }) => id);
+    const check = { type: 'checkShoppingItems', operationId: 'check', ids, checked: true };
+    await act(async () => account.syncLoop.queueOperation(check));
+    await userEvent.press(screen.getByRole('button', { name: 'Add to shopping list' }));
+    expect(getMemberData().shoppingItems.map(({ checked }) => checked)).toEqual([false, false]);
+  });
+
   it('unlocks when a visitor subscribes', async () => {
     const { id, title, coverUrl, thumbnailUrl } = recipe;
     apiMock.onGet('/recipes/1').reply(200, { id, title, coverUrl, thumbnailUrl });

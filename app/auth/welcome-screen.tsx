@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SignInForm } from '@/components/auth/sign-in-form';
 import { Artwork } from '@/components/ui/artwork';
@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { welcomeArtwork } from '@/constants/artwork';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { useLayout } from '@/hooks/use-layout';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useSession } from '@/lib/auth/session';
@@ -27,21 +28,14 @@ export function WelcomeScreen(): ReactNode {
   const isFocused = useIsFocused();
   const { width, height, isWide, columnInset } = useLayout();
   const wasRevoked = useSession((session) => session.wasRevoked);
-  const scrollRef = useRef<ScrollView>(null);
+  const keyboardScroll = useKeyboardScroll();
   const isSideBySide = isWide && width > height;
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <Screen>
       {isFocused && !isSideBySide && <StatusBar style="dark" />}
       <ScrollView
-        ref={scrollRef}
+        {...keyboardScroll}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isSideBySide && styles.sideBySide]}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Linking, Text as NativeText, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import Markdown, {
   MarkdownIt,
   type RenderFunction,
@@ -9,18 +9,13 @@ import Markdown, {
 import { Artwork } from '@/components/ui/artwork';
 import { aspectRatios, fontFamilies, radii, spacing, typography } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { showToast } from '@/lib/feedback/toast';
-import { i18n } from '@/lib/i18n/i18n';
+import { openExternalUrl } from '@/lib/navigation/external-links';
 
 // With `html` off, the parser emits raw HTML as text.
 const parser = MarkdownIt({ html: false, typographer: true });
 
 function isHttpsUrl(url: string): boolean {
   return /^https:\/\//i.test(url);
-}
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast(i18n.t('nutrition.tips.linkError'), 'error'));
 }
 
 const renderHeading: RenderFunction = (node, children, _parents, styles) => (
@@ -35,7 +30,12 @@ const RULES: RenderRules = {
   heading3: renderHeading,
   link: ({ key, attributes: { href } }, children, _parents, styles) =>
     isHttpsUrl(href) ? (
-      <NativeText key={key} role="link" onPress={() => openLink(href)} style={styles.httpsLink}>
+      <NativeText
+        key={key}
+        role="link"
+        onPress={() => openExternalUrl(href)}
+        style={styles.httpsLink}
+      >
         {children}
       </NativeText>
     ) : (

@@ -1,11 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TONE_STYLES } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
 type Props = { tone?: 'error' | 'warning'; title: string; message: string };
@@ -13,10 +14,7 @@ type Props = { tone?: 'error' | 'warning'; title: string; message: string };
 export function PairingAlert({ tone = 'error', title, message }: Props): ReactNode {
   const { colors } = useTheme();
   const { icon, text, tint } = TONE_STYLES[tone];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <Row

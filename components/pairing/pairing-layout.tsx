@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { TvIllustration } from '@/components/pairing/tv-illustration';
 import { Screen } from '@/components/ui/screen';
@@ -8,6 +8,7 @@ import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
+import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { useLayout } from '@/hooks/use-layout';
 
 type Props = {
@@ -30,10 +31,11 @@ export function PairingLayout({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { isNarrow, isWide } = useLayout();
-  const scrollRef = useRef<ScrollView>(null);
+  const { ref: scrollRef, onLayout: followKeyboard } = useKeyboardScroll();
 
   function revealForm(): void {
-    if (alert || Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
+    if (alert) scrollRef.current?.scrollToEnd();
+    else followKeyboard();
   }
 
   return (

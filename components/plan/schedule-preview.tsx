@@ -41,7 +41,9 @@ export function SchedulePreview({ plan, schedule }: { plan: Plan; schedule: Sche
       <Text role="heading" variant="sectionTitle">
         {t('plan.preview.title')}
       </Text>
-      <Text aria-live="polite">{sentences.filter(Boolean).join(' ')}</Text>
+      <Column aria-live="polite">
+        <Text>{sentences.filter(Boolean).join(' ')}</Text>
+      </Column>
       {upcoming.length > 0 && (
         <RowGroup isPanel>
           {upcoming

@@ -11,7 +11,7 @@ import { buildRecipeItems } from '@/lib/shopping/items';
 
 type Props = { recipe: Recipe; servings: number };
 
-/** Adds the recipe's ingredients, or opens the list if it already holds them for `servings`. */
+/** Adds the recipe's ingredients, or opens the list if they are all on it and still to buy. */
 export function AddRecipeButton({ recipe, servings }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -19,7 +19,7 @@ export function AddRecipeButton({ recipe, servings }: Props): ReactNode {
   const items = useMemberData((data) => data.shoppingItems);
   const contents = buildRecipeItems(recipe, servings);
   const isOnList = contents.every(({ id, qty }) =>
-    items.some((item) => item.id === id && item.qty === qty),
+    items.some((item) => item.id === id && item.qty === qty && !item.checked),
   );
 
   function addRecipe(): void {

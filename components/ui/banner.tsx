@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, type ColorName } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
 export const TONE_STYLES = {
@@ -19,6 +20,7 @@ type Props = { tone: keyof typeof TONE_STYLES; icon?: IconName; title?: string; 
 export function Banner({ tone, icon, title, message }: Props): ReactNode {
   const { colors } = useTheme();
   const { text, tint, icon: toneIcon } = TONE_STYLES[tone];
+  useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <Row
       accessible

@@ -24,6 +24,7 @@ type Props = {
 /** iOS shows its picker inline. Android's is a dialog, which a row opens. */
 function SystemPicker({ mode, label, formattedValue, value, onChange }: Props): ReactNode {
   const { colors, isDark } = useTheme();
+  const { locale } = useFormatter();
   const options = { mode, value, onValueChange: (_: unknown, date: Date) => onChange(date) };
   return (
     <Card>
@@ -38,6 +39,7 @@ function SystemPicker({ mode, label, formattedValue, value, onChange }: Props): 
         <DateTimePicker
           {...options}
           accessibilityLabel={label}
+          locale={locale}
           display={mode === 'date' ? 'inline' : 'spinner'}
           accentColor={colors.brandFill}
           themeVariant={isDark ? 'dark' : 'light'}

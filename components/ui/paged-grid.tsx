@@ -52,8 +52,7 @@ export function PagedGrid<Item extends { id: number }>(props: Props<Item>): Reac
   const { fontScale } = useWindowDimensions();
   const { width, isWide, screenInset } = useLayout();
   const listRef = useRef<FlashListRef<Item>>(null);
-  // A list without a query keeps its scroll position when she removes an item.
-  const listKey = useListKey(query && items ? items.length : 0);
+  const listKey = useListKey(items?.length ?? 0);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

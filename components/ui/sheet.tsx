@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { useModalPresence } from '@/hooks/use-modal-presence';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 const ANIMATION = { duration: 220 };
@@ -49,6 +50,7 @@ export function Sheet({
   const scrimFade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const footerFade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   useBackHandler(true, onClose);
+  useModalPresence();
 
   const bottomPadding = (footer ? footerHeight : insets.bottom) + spacing.insetCard;
   return (
@@ -56,6 +58,7 @@ export function Sheet({
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
@@ -72,7 +75,7 @@ export function Sheet({
             enableOverDrag={false}
             animatedIndex={animatedIndex}
             animationConfigs={ANIMATION}
-            topInset={insets.top + spacing.gapSection}
+            topInset={insets.top + sizes.headerBar}
             handleComponent={SheetHandle}
             backgroundComponent={null}
             onClose={onClose}

@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radii, typography } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 type Props = Omit<TextInputProps, 'label' | 'error' | 'ref'> & {
@@ -14,6 +15,7 @@ type Props = Omit<TextInputProps, 'label' | 'error' | 'ref'> & {
 };
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="bodySmall" color="statusErrorText">

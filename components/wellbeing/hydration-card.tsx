@@ -56,7 +56,7 @@ export function HydrationCard(): ReactNode {
           </Text>
           <Text variant="bodySmall" color="textSubtle">
             {t('wellbeing.waterGoal', { goal })}{' '}
-            <Icon name="pencil-outline" size={13} color="textSubtle" />
+            <Icon name="create-outline" size={13} color="textSubtle" />
           </Text>
         </Touchable>
       </Row>

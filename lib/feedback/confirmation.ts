@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 type Confirmation = {
@@ -22,6 +23,7 @@ export function answerConfirmation(isConfirmed: boolean): void {
 /** Shows a dialog, and resolves to true if she confirms it. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   answerConfirmation(false);
+  Keyboard.dismiss();
   return new Promise((resolve) =>
     useConfirmation.setState({ pending: { ...confirmation, resolve } }),
   );

@@ -19,6 +19,7 @@ const REFERENCE_SUNDAY = '2023-01-01';
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export type Formatter = {
+  locale: string;
   /** Formats a date for use inside a sentence. */
   formatDate: (date: DateKey, style: DateStyle) => string;
   /** Formats a date that stands alone, with a capital first letter. */
@@ -52,6 +53,7 @@ export function createFormatter(locale: string, uses24HourClock: boolean | null)
   const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
   if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
   return {
+    locale,
     formatDate,
     formatDateLabel,
     formatWeekday: (weekday, style) =>

@@ -47,7 +47,11 @@ export function createPlaybackController(
 
   function setPaused(isPaused: boolean): void {
     if (getState().status === 'failed') return;
-    if (getState().status === 'ended' && !isPaused) seekTo(0);
+    if (getState().status === 'ended' && !isPaused) {
+      // Playing an ended class again is a new workout.
+      seekTo(0);
+      setState({ isCompleted: false, secondsWatched: 0 });
+    }
     setState({ isPaused });
     if (!isInProgress(getState())) return;
     if (isPaused) attachedPlayer?.pause();
@@ -106,7 +110,7 @@ export function createPlaybackController(
     }
   }
 
-  /** Follows the lock screen, headphones and calls. Buffering also reports `isPlaying: false`. */
+  /** Follows the lock screen and calls. Buffering also reports `isPlaying: false`. */
   function handlePlayingChange(isPlaying: boolean): void {
     if (getState().status === 'ready') setState({ isPaused: !isPlaying });
   }

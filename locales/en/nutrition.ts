@@ -66,7 +66,6 @@ export const nutrition = {
     byline: '{{authorRole}} · {{readingMin}} min read',
     disclaimer:
       'This is general guidance for healthy adults. It doesn’t replace your doctor’s advice.',
-    linkError: 'We couldn’t open that link.',
     loadError: 'We couldn’t load tips',
     articleLoadError: 'We couldn’t load this tip',
     emptyTitle: 'No tips yet',

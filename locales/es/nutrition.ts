@@ -68,7 +68,6 @@ export const nutrition: typeof english = {
     byline: '{{authorRole}} · {{readingMin}} min de lectura',
     disclaimer:
       'Son pautas generales para personas adultas sanas. No sustituyen el consejo médico.',
-    linkError: 'No hemos podido abrir el enlace.',
     loadError: 'No hemos podido cargar los consejos',
     articleLoadError: 'No hemos podido cargar este consejo',
     emptyTitle: 'Aún no hay consejos',
