@@ -41,7 +41,8 @@ export default defineConfig({
     launchOptions: { executablePath },
   },
   projects: [
-    { name: 'journeys', testIgnore: 'screenshots/**' },
+    { name: 'journeys', testMatch: 'e2e/*.spec.ts' },
+    { name: 'benchmarks', testMatch: 'benchmarks/*.spec.ts', workers: 1, timeout: 300_000 },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testMatch: 'screenshots/*.spec.ts',

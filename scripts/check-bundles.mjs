@@ -16,4 +16,4 @@ const devModules = sources.filter((source) => source.startsWith('/dev/'));
 if (devModules.length > 0) {
   throw new Error(`${outputDirectory} contains dev modules: ${devModules.join(', ')}`);
 }
-console.log(`${outputDirectory}: ${sources.length} modules, none from dev/.`);
+console.log(`${outputDirectory}: ${new Set(sources).size} modules, none from dev/.`);

@@ -16,6 +16,8 @@ const EXPECTED_CONSOLE_ERRORS = [
   /^(Failed to load resource|WebSocket connection)/,
   // react-native-progress passes this native-only prop to an SVG element.
   /non-boolean attribute.*collapsable/s,
+  // In a browser, expo-video leaves the promise of play() unhandled when a pause interrupts it.
+  /The play\(\) request was interrupted/,
 ];
 
 type Fixtures = {
@@ -35,11 +37,11 @@ async function prepareContext(context: BrowserContext, consoleErrors: string[]) 
     (url) => url.host === new URL(APP_URL).host,
     () => {},
   );
-  context.on('weberror', (error) => consoleErrors.push(String(error.error().stack)));
-  context.on('console', (message) => {
-    const isExpected = EXPECTED_CONSOLE_ERRORS.some((pattern) => pattern.test(message.text()));
-    if (message.type() === 'error' && !isExpected) consoleErrors.push(message.text());
-  });
+  function recordError(text: string) {
+    if (!EXPECTED_CONSOLE_ERRORS.some((pattern) => pattern.test(text))) consoleErrors.push(text);
+  }
+  context.on('weberror', (event) => recordError(event.error().stack || event.error().message));
+  context.on('console', (message) => message.type() === 'error' && recordError(message.text()));
 }
 
 export const test = base.extend<Fixtures>({
