@@ -60,6 +60,7 @@ export default defineConfig({
             ...DATABASE_ENVIRONMENT,
             API_PORT: new URL(API_URL).port,
             API_RELOAD: 'false',
+            LOG_LEVEL: 'WARNING',
             SMTP_PORT: '8125',
             APP_URL: `${APP_URL}/`,
           },

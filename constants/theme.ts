@@ -9,7 +9,6 @@ const fixedColors = {
   textOnWhite: '#0F172A',
   brandDeep: '#831843',
   destructiveFill: '#B91C1C',
-  sheetScrim: '#0B11208F',
   scrimLight: '#0B112047',
   scrimStrong: '#0B1120CC',
   miniPlayerBackground: '#0F172A',
@@ -18,6 +17,7 @@ const fixedColors = {
 
 const lightColors = {
   ...fixedColors,
+  sheetScrim: '#0B11208F',
   screenBackground: '#FFFFFF',
   cardBackground: '#FFFFFF',
   panelBackground: '#F8FAFC',
@@ -44,6 +44,7 @@ const lightColors = {
 
 const darkColors: typeof lightColors = {
   ...fixedColors,
+  sheetScrim: '#000000A6',
   screenBackground: '#0B1120',
   cardBackground: '#151D2F',
   panelBackground: '#151D2F',

@@ -10,6 +10,7 @@ import {
 } from '@/__tests__/support/plan-arbitraries';
 import { createAccount } from '@/e2e/support/accounts';
 import { SimulatedDevice, UnreliableApi } from '@/e2e/support/simulation';
+import { getSnapshot } from '@/lib/api/generated';
 import { getToday } from '@/lib/dates/date-key';
 import { listPendingSessions } from '@/lib/plan/sessions';
 
@@ -85,6 +86,7 @@ test('two devices converge after 1,000 operations with lost requests, restarts a
   const api = new UnreliableApi(account.session.token, SEED);
   const devices = [new SimulatedDevice(), new SimulatedDevice()];
   let operations;
+  let server;
   try {
     await api.restartServer();
     for (const device of devices) {
@@ -95,12 +97,12 @@ test('two devices converge after 1,000 operations with lost requests, restarts a
     operations = await runSteps(api, devices, initial.classes[0]);
     api.isDroppingRequests = false;
     for (const device of [...devices, ...devices]) await expect(device.syncLoop.syncNow).toPass();
+    server = (await getSnapshot()).data;
   } finally {
     devices.forEach((device) => device.syncLoop?.stopSync());
     await api.killServer();
   }
 
-  const server = await account.getSnapshot();
   const listByType = (type) => operations.filter((operation) => operation.type === type);
 
   await test.step('both devices hold the server’s data', () => {

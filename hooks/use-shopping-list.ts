@@ -2,13 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
-import { useMemberData, useQueueOperation } from '@/hooks/use-account';
+import { useAccount, useMemberData, useQueueOperation } from '@/hooks/use-account';
 import type { ShoppingItem, ShoppingItemContent } from '@/lib/api/generated';
 import type { DateKey } from '@/lib/dates/date-key';
 import { showToast } from '@/lib/feedback/toast';
 import { replaceMenuItems, upsertItems } from '@/lib/shopping/items';
 import { mergeIngredients, type ShoppingRow } from '@/lib/shopping/merging';
 import { MAX_SHOPPING_ITEMS } from '@/lib/shopping/validation';
+import { selectMemberData } from '@/lib/sync/member-store';
 
 export function useShoppingRows(): { rows: ShoppingRow[]; checkedRows: ShoppingRow[] } {
   const rows = mergeIngredients(useMemberData((data) => data.shoppingItems));
@@ -33,8 +34,10 @@ type ShoppingEditor = {
 
 export function useShoppingEditor(): ShoppingEditor {
   const { t } = useTranslation();
-  const currentItems = useMemberData((data) => data.shoppingItems);
+  const { memberStore } = useAccount();
   const queueOperation = useQueueOperation();
+  // Reading the items on demand keeps a change to one row from re-rendering every row.
+  const getItems = (): ShoppingItem[] => selectMemberData(memberStore.getState()).shoppingItems;
 
   function checkCapacity(resultingItems: ShoppingItem[]): boolean {
     const hasCapacity = resultingItems.length <= MAX_SHOPPING_ITEMS;
@@ -48,10 +51,10 @@ export function useShoppingEditor(): ShoppingEditor {
 
   return {
     addItems: (items) => {
-      if (!checkCapacity(upsertItems(currentItems, items))) return false;
+      if (!checkCapacity(upsertItems(getItems(), items))) return false;
       queueOperation({ type: 'saveShoppingItems', operationId: randomUUID(), items });
       // An item that she bought earlier has to be bought again.
-      const boughtItems = currentItems.filter(
+      const boughtItems = getItems().filter(
         ({ id, checked }) => checked && items.some((item) => item.id === id),
       );
       if (boughtItems.length > 0)
@@ -62,7 +65,7 @@ export function useShoppingEditor(): ShoppingEditor {
       return true;
     },
     replaceMenu: (items) => {
-      if (!checkCapacity(replaceMenuItems(currentItems, items))) return false;
+      if (!checkCapacity(replaceMenuItems(getItems(), items))) return false;
       queueOperation({ type: 'replaceMenuShoppingItems', operationId: randomUUID(), items });
       return true;
     },

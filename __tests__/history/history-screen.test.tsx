@@ -31,7 +31,7 @@ it('describes the mood chart to screen readers', async () => {
 
 it('describes the water chart to screen readers', async () => {
   await renderHistory({ hydration: [{ date: TODAY, amountMl: 1750 }] });
-  const name = /1.8 litres a day. Monday: 1,750 ml$/;
+  const name = /1.8 litres a day. Monday: 1,750 ml water$/;
   expect(screen.getByRole('img', { name })).toBeOnTheScreen();
 });
 

@@ -173,3 +173,29 @@ describe('saved position', () => {
     ]);
   });
 });
+
+describe('a class that is left in the mini player', () => {
+  it('is logged again when she plays it again after its end', async () => {
+    const { getMemberData } = await renderWithPosition(1600);
+    await startPlayback();
+    await pressButton('Minimise player');
+    await playForSeconds(200);
+    await pressButton('Play');
+    await playForSeconds(1700);
+    expect(getMemberData().workoutLogs).toHaveLength(2);
+  });
+
+  it('resumes at the position that another device reached', async () => {
+    const { account } = await renderWithPosition(300);
+    const player = await startPlayback();
+    await pressButton('Minimise player');
+    await pressButton('Pause');
+    const playbackPositions = [
+      { classId: 1, positionSeconds: 1320, updatedAt: '2027-01-11T12:00:00Z' },
+    ];
+    apiMock.onGet(/^\/sync/).reply(200, buildSnapshot({ plan, playbackPositions }));
+    await act(account.syncLoop.syncNow);
+    await pressButton('Start class');
+    expect(player.currentTime).toBe(1320);
+  });
+});

@@ -3,8 +3,6 @@ import type { FileDownload } from '@/lib/services/download-storage';
 
 type FakeTransfer = FileDownload & { completeTransfer: () => void; failTransfer: () => void };
 
-export type FakeDownloadStorage = ReturnType<typeof createFakeDownloadStorage>;
-
 /** Keeps files in memory. A transfer stays open until the test completes or fails it. */
 export function createFakeDownloadStorage() {
   const device = { freeBytes: 10_000 * BYTES_PER_MB, containerUri: 'file:///container' };

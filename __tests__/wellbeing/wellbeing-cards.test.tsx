@@ -30,7 +30,7 @@ it('stores an evening’s water under the local date', async () => {
 it('undoes a water tap', async () => {
   await renderHydration(500);
   await userEvent.press(screen.getByRole('button', { name: 'Undo 250 ml' }));
-  expect(screen.getByText('250 ml')).toBeOnTheScreen();
+  expect(screen.getByText('250 ml water')).toBeOnTheScreen();
 });
 
 it('warns instead of passing 6000 ml', async () => {

@@ -20,13 +20,14 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { useSession } from '@/lib/auth/session';
 
 const MIN_ARTWORK_HEIGHT = 180;
+const TALL_SCREEN_MIN_HEIGHT = 800;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const { width, height, isWide, columnInset } = useLayout();
+  const { width, height, isNarrow, isWide, columnInset } = useLayout();
   const wasRevoked = useSession((session) => session.wasRevoked);
   const keyboardScroll = useKeyboardScroll();
   const isSideBySide = isWide && width > height;
@@ -43,7 +44,7 @@ export function WelcomeScreen(): ReactNode {
         <View style={styles.artwork}>
           <Artwork
             source={welcomeArtwork}
-            contentPosition={{ top: '30%', left: '50%' }}
+            contentPosition={{ top: height < TALL_SCREEN_MIN_HEIGHT ? '30%' : '75%', left: '50%' }}
             style={StyleSheet.absoluteFill}
           />
         </View>
@@ -60,7 +61,7 @@ export function WelcomeScreen(): ReactNode {
               <Logo size={24} />
               <Text variant="sectionTitle">{t('common.appName')}</Text>
             </Row>
-            <Text role="heading" variant="display">
+            <Text role="heading" variant={isNarrow ? 'headline' : 'display'}>
               {t('auth.headline')}
             </Text>
             <Text>{t('auth.tagline')}</Text>

@@ -69,6 +69,7 @@ function PlanContent({ plan }: { plan: Plan }): ReactNode {
     <TwoColumns
       primary={
         <>
+          {!hasPendingSessions && <NewPlanCard doneCount={progress.doneCount} />}
           <PlanProgressHeading progress={progress} variant="title" />
           <PlanGrid
             plan={plan}
@@ -88,7 +89,6 @@ function PlanContent({ plan }: { plan: Plan }): ReactNode {
             sessions={sessions.filter(({ scheduledDate }) => scheduledDate === selectedDate)}
           />
           {plan.status === 'active' && <PlanTools />}
-          {!hasPendingSessions && <NewPlanCard doneCount={progress.doneCount} />}
           {isWide && <UpcomingSessions columnCount={2} />}
         </>
       }
@@ -100,10 +100,11 @@ export function PlanScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const plan = usePlan();
+  const dateStyle = useLayout().isNarrow ? 'dayMonthShort' : 'dayMonth';
   const dateRange = plan
     ? t('common.dateRange', {
-        start: formatDate(plan.startDate, 'dayMonth'),
-        end: formatDate(getLastPlanDate(plan), 'dayMonth'),
+        start: formatDate(plan.startDate, dateStyle),
+        end: formatDate(getLastPlanDate(plan), dateStyle),
       })
     : undefined;
   return (

@@ -27,7 +27,7 @@ function ProgressTile({ download, onCancel }: ProgressTileProps): ReactNode {
           size={ACTION_ICON_SIZE}
           thickness={3}
           color="brandText"
-          trackColor="divider"
+          trackColor="outline"
         >
           <Icon name="stop" size={10} color="brandText" />
         </ProgressRing>

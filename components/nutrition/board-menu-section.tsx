@@ -21,7 +21,7 @@ import { addDaysToKey, type DateKey } from '@/lib/dates/date-key';
 import { listUpcomingMeals, type MenuMeal } from '@/lib/nutrition/menu';
 
 const MAX_MEAL_COUNT = 6;
-const TILE_WIDTH = 232;
+const TILE_WIDTH = 208;
 const TILE_HEIGHT = 218;
 
 function MealTile({ meal, today }: { meal: MenuMeal; today: DateKey }): ReactNode {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { radii, sizes, spacing, type ColorName } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { SessionWithClass } from '@/hooks/use-plan';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { isDeepEqual } from '@/lib/collections';
 import type { DateKey } from '@/lib/dates/date-key';
 
 const MAX_DOTS = 3;
@@ -25,7 +26,7 @@ type Props = {
 };
 
 /** A calendar day: filled when done, dotted when planned, struck through when skipped or missed. */
-export function DayCell({ date, sessions, isToday, isSelected, onSelect }: Props): ReactNode {
+function Cell({ date, sessions, isToday, isSelected, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { disciplines } = useTheme();
   const styles = useStyles();
@@ -86,6 +87,9 @@ export function DayCell({ date, sessions, isToday, isSelected, onSelect }: Props
     </Touchable>
   );
 }
+
+// Every edit creates new session objects, so cells are compared by content.
+export const DayCell = memo(Cell, isDeepEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: {

@@ -10,7 +10,8 @@ import { useServices } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
 import { getToday, type DateKey } from '@/lib/dates/date-key';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
-import { getEditableWindow, hasClassOnDate, isInEditableWindow } from '@/lib/plan/validation';
+import { getLastPlanDate } from '@/lib/plan/progress';
+import { hasClassOnDate, isInEditableWindow } from '@/lib/plan/validation';
 
 type Props = {
   action: 'move' | 'add';
@@ -47,8 +48,10 @@ export function PlanDateSheet({ action, currentDate, onConfirm, onClose }: Props
     onConfirm(date);
   };
 
-  const { start, end } = getEditableWindow(plan, today);
-  const bounds = { start: formatDate(start, 'dayMonth'), end: formatDate(end, 'dayMonth') };
+  const bounds = {
+    start: formatDate(today, 'dayMonth'),
+    end: formatDate(getLastPlanDate(plan), 'dayMonth'),
+  };
   return (
     <Sheet
       title={t(`plan.dateSheet.${action}.title`)}

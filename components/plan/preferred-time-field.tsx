@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Column } from '@/components/ui/stack';
+import { useLayout } from '@/hooks/use-layout';
 import { useServices } from '@/hooks/use-services';
 
 const PRESETS = [
@@ -16,6 +17,7 @@ type Props = { value: string; onChange: (value: string) => void };
 export function PreferredTimeField({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { TimePicker } = useServices().pickers;
+  const { isNarrow } = useLayout();
   const selectedPreset = PRESETS.find(({ before }) => value < before);
   return (
     <Column gap="gapInline">
@@ -24,7 +26,7 @@ export function PreferredTimeField({ value, onChange }: Props): ReactNode {
           <Chip
             key={preset.name}
             role="radio"
-            icon={preset.icon}
+            icon={isNarrow ? undefined : preset.icon}
             label={t(`plan.timePresets.${preset.name}`)}
             isSelected={preset === selectedPreset}
             onPress={() => onChange(preset.time)}

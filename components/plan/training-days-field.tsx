@@ -9,6 +9,7 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useFormatter, useWeekStartsOn } from '@/hooks/use-formatter';
+import { useLayout } from '@/hooks/use-layout';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { toggleItem } from '@/lib/collections';
 import { listWeekdays } from '@/lib/dates/date-key';
@@ -19,8 +20,9 @@ export function TrainingDaysField({ value, onChange, detail }: Props): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatWeekday } = useFormatter();
+  const { isNarrow } = useLayout();
   const weekdays = listWeekdays(useWeekStartsOn());
-  const summary = [t('plan.daysPerWeek', { count: value.length }), detail]
+  const summary = [t('plan.daysPerWeek', { count: value.length }), !isNarrow && detail]
     .filter(Boolean)
     .join(' · ');
   return (

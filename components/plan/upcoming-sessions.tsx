@@ -8,15 +8,17 @@ import { Row } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useLayout } from '@/hooks/use-layout';
 import { usePlanSessions } from '@/hooks/use-plan';
 import { useToday } from '@/hooks/use-today';
 
-const VISIBLE_SESSION_COUNT = 4;
+const VISIBLE_SESSION_COUNT = { portrait: 8, landscape: 4 };
 
 export function UpcomingSessions({ columnCount }: { columnCount: number }): ReactNode {
   const { t } = useTranslation();
   const { formatDateLabel } = useFormatter();
   const navigation = useAppNavigation();
+  const { width, height } = useLayout();
   const today = useToday();
   const sessions = usePlanSessions().filter(
     ({ status, scheduledDate }) => status === 'pending' && scheduledDate > today,
@@ -27,7 +29,7 @@ export function UpcomingSessions({ columnCount }: { columnCount: number }): Reac
       <SectionHeader title={t('plan.comingUp')} />
       <Row wrap align="flex-start" style={styles.grid}>
         {sessions
-          .slice(0, VISIBLE_SESSION_COUNT)
+          .slice(0, VISIBLE_SESSION_COUNT[height > width ? 'portrait' : 'landscape'])
           .map(({ id, classId, classItem, scheduledDate }) => (
             <ClassTile
               key={id}

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   // Covers have their subject in the centre, so the offset moves it clear of the caption.
-  cover: { position: 'absolute', top: 0, bottom: 0, left: '25%', right: '-22%' },
+  cover: { position: 'absolute', top: 0, bottom: 0, left: '18%', right: '-15%' },
   caption: { maxWidth: '58%' },
 });

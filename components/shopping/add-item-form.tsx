@@ -40,6 +40,7 @@ export function AddItemForm({ onAdded }: { onAdded: () => void }): ReactNode {
       message: t('shopping.discardMessage'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });

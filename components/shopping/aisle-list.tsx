@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLayout } from '@/hooks/use-layout';
-import { useShoppingEditor } from '@/hooks/use-shopping-list';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Aisle } from '@/lib/api/generated';
 import { groupByAisle, type AisleSection, type ShoppingRow } from '@/lib/shopping/merging';
@@ -61,7 +60,6 @@ export function AisleList({ rows, isEditing, ref }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { columnInset } = useLayout();
-  const { toggleRow, deleteRows } = useShoppingEditor();
   return (
     <SectionList
       ref={ref}
@@ -78,12 +76,7 @@ export function AisleList({ rows, isEditing, ref }: Props): ReactNode {
         <View
           style={[styles.cell, index === 0 && styles.first, row === data.at(-1) && styles.last]}
         >
-          <ShoppingRowItem
-            row={row}
-            isEditing={isEditing}
-            onToggle={() => toggleRow(row)}
-            onDelete={() => deleteRows([row])}
-          />
+          <ShoppingRowItem row={row} isEditing={isEditing} />
         </View>
       )}
       ListHeaderComponent={SyncBanner}

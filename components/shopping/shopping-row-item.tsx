@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -8,22 +8,26 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useShoppingEditor } from '@/hooks/use-shopping-list';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { isDeepEqual } from '@/lib/collections';
 import { formatRow } from '@/lib/shopping/formatting';
 import type { ShoppingRow } from '@/lib/shopping/merging';
 
-type Props = { row: ShoppingRow; isEditing: boolean; onToggle: () => void; onDelete: () => void };
+type Props = { row: ShoppingRow; isEditing: boolean };
 
 /** A row is deleted by a swipe, by its screen reader action, or by its button while editing. */
-export function ShoppingRowItem({ row, isEditing, onToggle, onDelete }: Props): ReactNode {
+function RowItem({ row, isEditing }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { toggleRow, deleteRows } = useShoppingEditor();
+  const deleteRow = (): void => deleteRows([row]);
   const { name, quantity } = formatRow(row, t);
   const color = row.checked ? 'textSubtle' : 'textStrong';
 
   function renderSwipeAction(): ReactNode {
     return (
-      <Touchable aria-hidden tabIndex={-1} onPress={onDelete} style={styles.swipeAction}>
+      <Touchable aria-hidden tabIndex={-1} onPress={deleteRow} style={styles.swipeAction}>
         <Text variant="labelMedium" color="white">
           {t('common.delete')}
         </Text>
@@ -37,8 +41,10 @@ export function ShoppingRowItem({ row, isEditing, onToggle, onDelete }: Props): 
       aria-checked={row.checked}
       aria-label={quantity ? `${name}, ${quantity}` : name}
       accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-      onPress={onToggle}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === 'delete' && deleteRow()
+      }
+      onPress={() => toggleRow(row)}
       style={styles.checkbox}
     >
       <SelectionIndicator shape="checkbox" isSelected={row.checked} />
@@ -65,7 +71,7 @@ export function ShoppingRowItem({ row, isEditing, onToggle, onDelete }: Props): 
         icon="trash-outline"
         color="statusErrorText"
         label={t('shopping.deleteItem', { name })}
-        onPress={onDelete}
+        onPress={deleteRow}
       />
     </Row>
   ) : (
@@ -74,6 +80,9 @@ export function ShoppingRowItem({ row, isEditing, onToggle, onDelete }: Props): 
     </Swipeable>
   );
 }
+
+// Every change merges the items into new row objects, so rows are compared by content.
+export const ShoppingRowItem = memo(RowItem, isDeepEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.cardBackground },

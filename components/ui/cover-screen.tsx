@@ -15,7 +15,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLayout } from '@/hooks/use-layout';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
-const MAX_COVER_SHARE = 0.45;
+const MAX_COVER_SHARE = { narrow: 0.34, regular: 0.45 };
 
 type Props = {
   /** Shown in the header once the cover has scrolled away. */
@@ -36,13 +36,13 @@ export function CoverScreen(props: Props): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { width, height, isWide, screenInset, columnInset } = useLayout();
+  const { width, height, isNarrow, isWide, screenInset, columnInset } = useLayout();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const [isScrolledPastCover, setIsScrolledPastCover] = useState(false);
 
   const isSideBySide = isWide && width > height;
-  const maxCoverHeight = height * MAX_COVER_SHARE;
+  const maxCoverHeight = height * MAX_COVER_SHARE[isNarrow ? 'narrow' : 'regular'];
   const coverHeight = isWide
     ? maxCoverHeight
     : Math.min(props.coverHeight ?? sizes.coverHeader, maxCoverHeight);
@@ -54,22 +54,21 @@ export function CoverScreen(props: Props): ReactNode {
     onPress: navigation.goBack,
   } as const;
 
-  const artwork = (
-    <View style={[styles.cover, isSideBySide ? styles.pane : { height: coverHeight }]}>
-      {cover !== undefined && (
-        <>
-          <Artwork source={cover} fallback={coverFallback} style={styles.pane} />
-          <LinearGradient
-            colors={[colors.sheetScrim, colors.transparent]}
-            style={[styles.topEdge, { height: top * 2 }]}
-          />
-        </>
-      )}
-    </View>
+  const artwork = cover !== undefined && (
+    <Artwork
+      source={cover}
+      fallback={coverFallback}
+      style={isSideBySide ? styles.framedCover : styles.pane}
+    />
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={footer}
+      footerStyle={
+        isSideBySide && { paddingLeft: width / 2 + screenInset, paddingRight: screenInset }
+      }
+    >
       {isFocused && cover !== undefined && !hasHeader && !isSideBySide && (
         <StatusBar style="light" />
       )}
@@ -85,7 +84,7 @@ export function CoverScreen(props: Props): ReactNode {
         />
       )}
       <View style={styles.panes}>
-        {isSideBySide && artwork}
+        {isSideBySide && <View style={styles.coverPane}>{artwork}</View>}
         <ScrollView
           style={styles.pane}
           scrollEventThrottle={32}
@@ -93,7 +92,17 @@ export function CoverScreen(props: Props): ReactNode {
             setIsScrolledPastCover(event.nativeEvent.contentOffset.y > headerThreshold)
           }
         >
-          {!isSideBySide && artwork}
+          {!isSideBySide && (
+            <View style={[styles.cover, { height: coverHeight }]}>
+              {artwork}
+              {artwork && (
+                <LinearGradient
+                  colors={[colors.sheetScrim, colors.transparent]}
+                  style={[styles.topEdge, { height: top * 2 }]}
+                />
+              )}
+            </View>
+          )}
           <View
             style={[
               styles.content,
@@ -114,8 +123,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   cover: { backgroundColor: colors.controlBackground },
+  coverPane: {
+    width: '50%',
+    justifyContent: 'center',
+    padding: spacing.insetTablet,
+    backgroundColor: colors.brandTint,
+  },
+  framedCover: { aspectRatio: 3 / 2, borderRadius: radii.hero },
   topEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
-  header: { zIndex: 1, backgroundColor: colors.screenBackground },
+  header: {
+    zIndex: 1,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.screenBackground,
+  },
   floatingButton: {
     position: 'absolute',
     zIndex: 1,

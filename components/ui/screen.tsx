@@ -1,7 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
@@ -14,11 +21,12 @@ type Props = {
   header?: ReactNode;
   /** Stays fixed above the keyboard, the tab bar or the home indicator. */
   footer?: ReactNode;
+  footerStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** The frame of every screen: safe areas, keyboard avoidance and room for the mini player. */
-export function Screen({ header, footer, children }: Props): ReactNode {
+export function Screen({ header, footer, footerStyle, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { columnInset } = useLayout();
@@ -44,7 +52,7 @@ export function Screen({ header, footer, children }: Props): ReactNode {
         <View style={[styles.content, { marginBottom: reservedHeight }]}>{children}</View>
         {footer && (
           <View
-            style={[styles.footer, { paddingHorizontal: columnInset }]}
+            style={[styles.footer, { paddingHorizontal: columnInset }, footerStyle]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}

@@ -81,13 +81,15 @@ export function Sheet({
             onClose={onClose}
             style={styles.sheet}
           >
-            <BottomSheetScrollView>
+            <BottomSheetScrollView stickyHeaderIndices={isHeaderHidden ? undefined : [0]}>
               {!isHeaderHidden && (
-                <ScreenHeader
-                  title={title}
-                  left={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
-                  right={headerAction}
-                />
+                <View style={styles.header}>
+                  <ScreenHeader
+                    title={title}
+                    left={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+                    right={headerAction}
+                  />
+                </View>
               )}
               <View style={[styles.content, { paddingBottom: bottomPadding }]}>{children}</View>
             </BottomSheetScrollView>
@@ -125,6 +127,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.cardBackground,
   },
+  header: { backgroundColor: colors.cardBackground },
   handle: {
     width: sizes.chip,
     height: spacing.gapTight,

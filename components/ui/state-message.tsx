@@ -30,7 +30,7 @@ export function StateMessage({ icon, title, message, action, secondaryAction }: 
   return (
     <Column align="center" justify="center" gap="gapInline" style={styles.container}>
       <View style={!isNarrow && styles.outerCircle}>
-        <View style={styles.innerCircle}>
+        <View style={!isNarrow && styles.innerCircle}>
           <Icon name={icon} size={40} color="brandText" />
         </View>
       </View>

@@ -52,7 +52,7 @@ export function HydrationCard(): ReactNode {
             <Text
               variant="bodySmallStrong"
               color="textSubtle"
-            >{` ${t('wellbeing.millilitres')}`}</Text>
+            >{` ${t('wellbeing.waterUnit')}`}</Text>
           </Text>
           <Text variant="bodySmall" color="textSubtle">
             {t('wellbeing.waterGoal', { goal })}{' '}

@@ -10,14 +10,9 @@ export const scheduleSchema = z.object({
   preferredTime: z.iso.time({ precision: -1 }),
 });
 
-/** The dates that Move and Add to plan accept, inclusive. */
-export function getEditableWindow(plan: Plan, today: DateKey): { start: DateKey; end: DateKey } {
-  return { start: getLatestDate(today, plan.startDate), end: plan.endDate };
-}
-
+/** Returns true if Move and Add to plan accept `date`. */
 export function isInEditableWindow(plan: Plan, date: DateKey, today: DateKey): boolean {
-  const { start, end } = getEditableWindow(plan, today);
-  return date >= start && date <= end;
+  return date >= getLatestDate(today, plan.startDate) && date <= plan.endDate;
 }
 
 /** Returns true if putting a class on `date` would stack it on a pending or done one. */

@@ -3,7 +3,7 @@ export const billing = {
   headlines: {
     planReady: 'Your 8-week plan is ready',
     join: 'Unlock all of Ritma',
-    change: 'Change how you pay',
+    change: 'Change your membership',
   },
   benefits: {
     classes: 'Every class, with new ones each week',

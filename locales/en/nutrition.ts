@@ -50,7 +50,7 @@ export const nutrition = {
     dayTotals: '{{kcal, number}} kcal · {{protein, number}} g protein',
     loadError: 'We couldn’t load the menu',
     emptyTitle: 'No menu for this week yet',
-    emptyMessage: 'Try another week, or choose something from the recipes.',
+    emptyMessage: 'New menus arrive every week. Until then, choose something from the recipes.',
     emptyDayTitle: 'A free day',
     emptyDayMessage: 'Nothing is planned, so enjoy leftovers or a favourite recipe.',
     noMoreMeals: 'No meals coming up',

@@ -1,5 +1,5 @@
 export const wellbeing = {
-  millilitres: 'ml',
+  waterUnit: 'ml water',
   waterGoal: 'of {{goal}} ml',
   waterSummary: '{{amount}} of {{goal}} ml water. Edit goal',
   addWater: '+{{amount}} ml',

@@ -17,7 +17,7 @@ export const auth: typeof english = {
   signIn: 'Entrar',
   checkEmail: 'Revisa tu correo',
   checkEmailMessage:
-    'Hemos enviado un enlace a {{email}}. Ábrelo en este dispositivo antes de 15 minutos.',
+    'Hemos enviado un enlace a {{email}}. Ábrelo en este dispositivo; caduca en 15 minutos.',
   resend: 'Enviar de nuevo',
   resendIn: 'Reenviar en {{seconds}} s',
   linkResent: 'Te hemos enviado un enlace nuevo.',

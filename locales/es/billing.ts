@@ -8,9 +8,9 @@ export const billing: typeof english = {
     change: 'Cambia tu suscripción',
   },
   benefits: {
-    classes: 'Todas las clases y sus estrenos',
+    classes: 'Todas las clases y novedades',
     menus: 'Menús y listas de la compra',
-    devices: 'Móvil, tableta, TV y sin conexión',
+    devices: 'En móvil, tableta y TV',
   },
   terms: { monthly: 'Mensual', quarterly: 'Trimestral', semiannual: 'Semestral' },
   periods: { monthly: 'al mes', quarterly: 'cada 3 meses', semiannual: 'cada 6 meses' },

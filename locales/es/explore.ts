@@ -15,7 +15,7 @@ export const explore: typeof english = {
     message: 'Prueba con otra palabra o quita algún filtro.',
   },
   offline: {
-    banner: 'Sin conexión: estas son tus descargas',
+    banner: 'Sin conexión: solo descargas',
     emptyTitle: 'Aún no tienes descargas',
     emptyMessage: 'Cuando tengas conexión, descarga tus favoritas para verlas donde quieras.',
   },
@@ -45,7 +45,7 @@ export const explore: typeof english = {
     confirm: 'Cambiar por esta clase',
     swapped: '{{title}} está en tu plan para el {{date}}.',
     offline: {
-      banner: 'Sin conexión: estas son tus descargas y favoritas',
+      banner: 'Sin conexión: solo descargas y favoritas',
       emptyTitle: 'No tienes clases guardadas',
       emptyMessage: 'Conéctate para elegir entre todas las clases.',
     },
@@ -57,7 +57,7 @@ export const explore: typeof english = {
     loadError: 'No hemos podido cargar esta clase',
     offline: 'Sin conexión. Conéctate para ver esta clase y sus capítulos.',
     play: 'Empezar clase',
-    resume: 'Continuar en {{time}}',
+    resume: 'Seguir desde {{time}}',
     restart: 'Empezar desde el principio',
     preview: 'Avance',
     favourite: 'Favorita',

@@ -52,7 +52,7 @@ export const nutrition: typeof english = {
     dayTotals: '{{kcal, number}} kcal · {{protein, number}} g de proteína',
     loadError: 'No hemos podido cargar el menú',
     emptyTitle: 'Aún no hay menú para esta semana',
-    emptyMessage: 'Prueba con otra semana o elige una de las recetas.',
+    emptyMessage: 'Cada semana llegan menús nuevos. Mientras tanto, elige una de las recetas.',
     emptyDayTitle: 'Día libre',
     emptyDayMessage: 'No hay nada previsto: aprovecha las sobras o repite tu receta favorita.',
     noMoreMeals: 'No hay más comidas previstas',

@@ -33,8 +33,8 @@ export const plan: typeof english = {
   full: 'Un plan admite hasta {{limit}} clases. Quita alguna o empieza un plan nuevo.',
   date: 'Fecha',
   dateSheet: {
-    move: { title: 'Mover la clase', confirm: 'Mover al {{date}}' },
-    add: { title: 'Añadir al plan', confirm: 'Añadir el {{date}}' },
+    move: { title: 'Mover la clase', confirm: 'Mover: {{date}}' },
+    add: { title: 'Añadir al plan', confirm: 'Añadir: {{date}}' },
   },
   outsideWindow: 'Ese día queda fuera de tu plan. Elige uno entre el {{start}} y el {{end}}.',
   stackTitle: '¿Doble sesión ese día?',

@@ -51,7 +51,7 @@ export const questionnaire: typeof english = {
     both: 'Clases en casa y en el gimnasio, por turnos',
   },
   continue: 'Continuar',
-  continueWith: 'Continuar con {{count}}',
+  continueWith: 'Continuar ({{count}})',
   generate: 'Crear mi plan',
   replaceTitle: '¿Sustituir tu plan actual?',
   replaceMessage: 'Tu nuevo plan empieza hoy. Las clases que has hecho seguirán en tu historial.',

@@ -2,7 +2,7 @@ import type { sync as english } from '@/locales/en/sync';
 
 export const sync: typeof english = {
   offline: 'Estás sin conexión.',
-  offlineHint: 'Sincronizaremos al volver.',
+  offlineHint: 'Sincronizaremos cuando la recuperes.',
   unreachable: 'No podemos conectar con Ritma.',
   unreachableHint: 'Seguiremos intentándolo.',
   storageFull: 'No queda espacio en este dispositivo.',

@@ -20,7 +20,7 @@ export const tv: typeof english = {
   membership: {
     title: 'Únete a Ritma para ver esta clase',
     goToProfile: 'Ve a <strong>Perfil</strong> y elige una suscripción',
-    wait: 'Tu clase empezará aquí sola',
+    wait: 'Tu clase empezará automáticamente',
     ended: 'Tu suscripción ha terminado. Renuévala en el móvil e inténtalo de nuevo.',
     keepBrowsing: 'Seguir explorando',
   },

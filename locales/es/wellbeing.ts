@@ -1,7 +1,7 @@
 import type { wellbeing as english } from '@/locales/en/wellbeing';
 
 export const wellbeing: typeof english = {
-  millilitres: 'ml',
+  waterUnit: 'ml de agua',
   waterGoal: 'de {{goal}} ml',
   waterSummary: '{{amount}} de {{goal}} ml de agua. Editar objetivo',
   addWater: '+{{amount}} ml',
@@ -14,6 +14,6 @@ export const wellbeing: typeof english = {
   moodSaved: 'Guardado',
   moods: { drained: 'Agotada', low: 'Floja', okay: 'Normal', good: 'Bien', great: 'Genial' },
   addNote: 'Añadir una nota',
-  noteTitle: '¿Qué tienes en mente?',
+  noteTitle: '¿Qué quieres anotar?',
   noteLabel: 'Nota',
 };

@@ -15,7 +15,6 @@ def upgrade() -> None:
         sa.Column("table_name", sa.Text(), nullable=False),
         sa.Column("word", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("table_name", "word", name=op.f("pk_search_words")),
-        if_not_exists=True,
     )
     op.create_index(
         op.f("ix_search_words_word"),
@@ -23,7 +22,6 @@ def upgrade() -> None:
         ["word"],
         postgresql_using="gin",
         postgresql_ops={"word": "gin_trgm_ops"},
-        if_not_exists=True,
     )
     op.execute(r"""
         CREATE FUNCTION split_search_words(content text) RETURNS SETOF text AS $$

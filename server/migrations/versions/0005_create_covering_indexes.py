@@ -21,21 +21,18 @@ def upgrade() -> None:
             "equipment",
             "search_text",
         ],
-        if_not_exists=True,
     )
-    op.drop_index("ix_classes_published_at_id", if_exists=True)
+    op.drop_index("ix_classes_published_at_id")
     op.create_index(
         "ix_classes_plan_candidates",
         "classes",
         ["level", "discipline_id", "duration_min", "intensity", "place"],
         postgresql_include=["id", "status", "published_at"],
-        if_not_exists=True,
     )
     op.create_index(
         "ix_playback_positions_user_id_updated_at",
         "playback_positions",
         ["user_id", "updated_at"],
-        if_not_exists=True,
     )
 
 

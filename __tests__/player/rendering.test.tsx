@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { playForSeconds, startPlayback } from '@/__tests__/player/render-player';
+import { apiMock } from '@/__tests__/support/api-mock';
+import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
+import { mockPlayableClass, pressButton } from '@/__tests__/support/playback';
+import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
+import { BoardScreen } from '@/app/board/board-screen';
+
+it('re-renders only the mini player on time updates and position saves', async () => {
+  const onBoardRender = jest.fn();
+  function ProfiledBoard() {
+    return (
+      <Profiler id="board" onRender={onBoardRender}>
+        <BoardScreen />
+      </Profiler>
+    );
+  }
+  mockPlayableClass();
+  apiMock
+    .onPut('/playback-positions/1')
+    .reply(({ data }) => [200, { ...JSON.parse(data), classId: 1 }]);
+  await renderScreen(ProfiledBoard, {
+    snapshot: buildSnapshot({ plan: buildPlan([buildSession('a', TODAY)]) }),
+  });
+  await startPlayback('Play Deep Core Pilates');
+  await pressButton('Minimise player');
+  onBoardRender.mockClear();
+
+  await playForSeconds(40);
+
+  expect(screen.getByText('29:20 left')).toBeOnTheScreen();
+  expect(onBoardRender).not.toHaveBeenCalled();
+});
