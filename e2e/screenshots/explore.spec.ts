@@ -30,6 +30,8 @@ test('browsing and filtering', async ({ page, t, signIn, openTab, captureScreen 
   const chipNames = [t('classes.disciplines.yoga'), '15–20', t('classes.equipment.mat')];
   for (const name of chipNames) await sheet.getByRole('checkbox', { name, exact: true }).click();
   await captureScreen('explore-filters');
+  await page.mouse.wheel(0, 1000);
+  await expect(sheet.getByText(t('classes.places.home'))).toBeInViewport();
   await sheet.getByText(t('classes.places.home')).click();
   await captureScreen('explore-filters-end');
   await sheet.getByRole('button', { name: /\d/ }).click();

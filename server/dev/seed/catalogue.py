@@ -1,12 +1,11 @@
 from datetime import UTC, date, datetime, time, timedelta
 from itertools import product
-from pathlib import Path
 
 from sqlalchemy import func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.classes import build_class_rows
-from dev.seed.content import read_content_file, store_artwork
+from dev.seed.content import read_content_file
 from ritma.catalogue.models import ClassModel, CoachModel, ProgramModel, ProgramSessionModel
 from ritma.core.publishing import PublicationStatus
 
@@ -14,12 +13,12 @@ PUBLICATION_INTERVAL = timedelta(hours=10)
 
 
 async def seed_coaches(
-    database: AsyncSession, portrait_keys: dict[str, str], published_at: datetime
+    database: AsyncSession, image_keys: dict[str, str], published_at: datetime
 ) -> dict[str, int]:
     """Return the new coaches' ids by display name."""
     coaches = [
         CoachModel(
-            image_key=portrait_keys[fields.pop("portrait")],
+            image_key=image_keys[fields.pop("portrait")],
             status=PublicationStatus.PUBLISHED,
             published_at=published_at,
             **fields,
@@ -32,13 +31,13 @@ async def seed_coaches(
 
 
 async def seed_classes(
-    database: AsyncSession, cover_keys: dict[str, str], coach_ids: dict[str, int], newest: datetime
+    database: AsyncSession, image_keys: dict[str, str], coach_ids: dict[str, int], newest: datetime
 ) -> None:
     rows = [
         row
         | {
             "coach_id": coach_ids[row["coach_name"]],
-            "image_key": cover_keys[row["cover_name"]],
+            "image_key": image_keys[row["cover_name"]],
             "status": PublicationStatus.PUBLISHED,
             "published_at": newest - index * PUBLICATION_INTERVAL,
         }
@@ -48,7 +47,7 @@ async def seed_classes(
 
 
 async def seed_programs(
-    database: AsyncSession, cover_keys: dict[str, str], newest: datetime
+    database: AsyncSession, image_keys: dict[str, str], newest: datetime
 ) -> None:
     for index, fields in enumerate(read_content_file("programs.yaml")):
         weeks = range(1, fields.pop("weeks") + 1)
@@ -66,7 +65,7 @@ async def seed_programs(
         ]
         database.add(
             ProgramModel(
-                image_key=cover_keys[fields.pop("cover")],
+                image_key=image_keys[fields.pop("cover")],
                 status=PublicationStatus.PUBLISHED,
                 published_at=newest - timedelta(weeks=index),
                 sessions=sessions,
@@ -75,11 +74,10 @@ async def seed_programs(
         )
 
 
-async def seed_catalogue(database: AsyncSession, media_directory: Path, today: date) -> None:
+async def seed_catalogue(database: AsyncSession, image_keys: dict[str, str], today: date) -> None:
     if await database.scalar(select(func.count(CoachModel.id))):
         return
     newest = datetime.combine(today - timedelta(days=1), time(hour=6), UTC)
-    cover_keys = store_artwork(media_directory, "covers")
-    coach_ids = await seed_coaches(database, store_artwork(media_directory, "coaches"), newest)
-    await seed_classes(database, cover_keys, coach_ids, newest)
-    await seed_programs(database, cover_keys, newest)
+    coach_ids = await seed_coaches(database, image_keys, newest)
+    await seed_classes(database, image_keys, coach_ids, newest)
+    await seed_programs(database, image_keys, newest)

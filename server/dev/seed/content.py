@@ -19,9 +19,9 @@ def read_content_file(relative_path: str) -> Any:  # noqa: ANN401 (callers valid
     return yaml.load((CONTENT_DIRECTORY / relative_path).read_bytes(), yaml.CSafeLoader)
 
 
-def store_artwork(media_directory: Path, category: str) -> dict[str, str]:
-    """Store every image in `art/<category>` and return the image keys by file stem."""
-    paths = sorted((ART_DIRECTORY / category).glob("*.webp"))
+def store_artwork(media_directory: Path) -> dict[str, str]:
+    """Store each image in `art/` that is not stored yet, and return the image keys by file stem."""
+    paths = sorted(ART_DIRECTORY.glob("*/*.webp"))
     with ThreadPoolExecutor() as executor:
         keys = executor.map(lambda path: store_image(media_directory, path.read_bytes()), paths)
     return {path.stem: key for path, key in zip(paths, keys, strict=True)}

@@ -1,10 +1,9 @@
 from datetime import UTC, date, datetime, time, timedelta
-from pathlib import Path
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.seed.content import read_content_file, store_artwork
+from dev.seed.content import read_content_file
 from dev.seed.ingredients import build_ingredients
 from dev.seed.menus import MenuCandidate, build_menu
 from dev.seed.recipes import build_sample_recipes
@@ -22,8 +21,9 @@ from ritma.nutrition.models import (
 MENU_WEEK_OFFSETS = range(-1, 7)
 
 
-async def seed_recipes(database: AsyncSession, media_directory: Path, newest: datetime) -> None:
-    image_keys = store_artwork(media_directory, "recipes")
+async def seed_recipes(
+    database: AsyncSession, image_keys: dict[str, str], newest: datetime
+) -> None:
     ingredients = build_ingredients()
     recipes = [
         RecipeModel(
@@ -48,8 +48,7 @@ async def seed_recipes(database: AsyncSession, media_directory: Path, newest: da
     await refresh_recipes(database, [recipe.id for recipe in recipes])
 
 
-def seed_articles(database: AsyncSession, media_directory: Path, newest: datetime) -> None:
-    image_keys = store_artwork(media_directory, "articles")
+def seed_articles(database: AsyncSession, image_keys: dict[str, str], newest: datetime) -> None:
     database.add_all(
         ArticleModel(
             image_key=image_keys[fields.pop("image")],
@@ -90,9 +89,9 @@ async def seed_missing_menus(database: AsyncSession, today: date) -> None:
         )
 
 
-async def seed_nutrition(database: AsyncSession, media_directory: Path, today: date) -> None:
+async def seed_nutrition(database: AsyncSession, image_keys: dict[str, str], today: date) -> None:
     if not await database.scalar(select(func.count(IngredientModel.id))):
         newest = datetime.combine(today - timedelta(days=1), time(hour=6), UTC)
-        await seed_recipes(database, media_directory, newest)
-        seed_articles(database, media_directory, newest)
+        await seed_recipes(database, image_keys, newest)
+        seed_articles(database, image_keys, newest)
     await seed_missing_menus(database, today)

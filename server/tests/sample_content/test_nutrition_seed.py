@@ -3,6 +3,7 @@ from datetime import date, timedelta
 import pytest
 from sqlalchemy import select
 
+from dev.seed.content import store_artwork
 from dev.seed.nutrition import seed_nutrition
 from ritma.nutrition.enums import DietTag
 from ritma.nutrition.models import MealPlanModel, RecipeModel
@@ -13,12 +14,12 @@ TODAY = date(2026, 1, 14)
 
 @pytest.fixture(autouse=True)
 def seed_sample_nutrition(settings, database):
-    run_in_transaction(settings, seed_nutrition, settings.media_directory, TODAY)
+    run_in_transaction(settings, seed_nutrition, store_artwork(settings.media_directory), TODAY)
 
 
 def test_later_start_adds_only_the_missing_weeks(settings, database):
     next_week = TODAY + timedelta(weeks=1)
-    run_in_transaction(settings, seed_nutrition, settings.media_directory, next_week)
+    run_in_transaction(settings, seed_nutrition, store_artwork(settings.media_directory), next_week)
     assert sorted(database.scalars(select(MealPlanModel.week_start))) == [
         date(2026, 1, 5) + timedelta(weeks=offset) for offset in range(9)
     ]
