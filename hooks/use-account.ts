@@ -18,12 +18,12 @@ export function useMemberState<Value>(selector: (state: MemberState) => Value): 
   return useStore(useAccount().memberStore, selector);
 }
 
-/** Reads her data, unsent changes included. `selector` must not create an object or array. */
+/** Reads member data, unsent changes included. `selector` must not create an object or array. */
 export function useMemberData<Value>(selector: (data: Snapshot) => Value): Value {
   return useMemberState((state) => selector(selectMemberData(state)));
 }
 
-/** Returns the summaries of the classes that her data refers to. */
+/** Returns the summaries of the classes that the member data refers to. */
 export function useClassesById(): Map<number, ClassItem> {
   const classes = useMemberData((data) => data.classes);
   return new Map(classes.map((classItem) => [classItem.id, classItem]));

@@ -1,25 +1,22 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 
+import { usePeriodicSync } from '@/hooks/use-periodic-sync';
 import type { SyncLoop } from '@/lib/sync/sync-loop';
 
-const SYNC_INTERVAL_MS = 5 * millisecondsInMinute;
-
-/** Synchronizes on start, foreground and reconnect, and periodically while in the foreground. */
-export function useAutomaticSync({ syncInBackground }: SyncLoop): void {
+/** Synchronizes on start, foreground and reconnect, and every `intervalMs` in the foreground. */
+export function useAutomaticSync(syncLoop: SyncLoop, intervalMs: number): void {
+  usePeriodicSync(syncLoop, intervalMs);
   useEffect(() => {
-    function syncIf(shouldSync: boolean): void {
-      if (shouldSync) syncInBackground();
+    function handleAvailabilityChange(isAvailable: boolean): void {
+      if (isAvailable) syncLoop.syncInBackground();
     }
-    syncInBackground();
-    const unsubscribeFromFocus = focusManager.subscribe(syncIf);
-    const unsubscribeFromNetwork = onlineManager.subscribe(syncIf);
-    const interval = setInterval(() => syncIf(focusManager.isFocused()), SYNC_INTERVAL_MS);
+    syncLoop.syncInBackground();
+    const unsubscribeFromFocus = focusManager.subscribe(handleAvailabilityChange);
+    const unsubscribeFromNetwork = onlineManager.subscribe(handleAvailabilityChange);
     return () => {
       unsubscribeFromFocus();
       unsubscribeFromNetwork();
-      clearInterval(interval);
     };
-  }, [syncInBackground]);
+  }, [syncLoop]);
 }

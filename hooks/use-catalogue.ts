@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -14,12 +13,8 @@ import {
   listClassesInfiniteOptions,
   listProgramsInfiniteOptions,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { cursorPaging } from '@/lib/api/paging';
+import { cursorPaging, flattenPages } from '@/lib/api/paging';
 import type { ClassQuery } from '@/lib/explore/filters';
-
-function flattenPages<Item>({ pages }: InfiniteData<{ items: Item[] }>): Item[] {
-  return pages.flatMap((page) => page.items);
-}
 
 /** When `query` changes, the previous classes stay in `data` until the new ones arrive. */
 export function useClassList(query: ClassQuery): UseInfiniteQueryResult<ClassItem[]> {

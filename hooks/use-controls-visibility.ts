@@ -8,12 +8,12 @@ export const CONTROLS_TIMEOUT_MS = 4000;
 type ControlsVisibility = {
   areControlsVisible: boolean;
   toggleControls: () => void;
-  /** Shows the controls without a timeout, which a screen reader's user would not keep up with. */
+  /** Shows the controls without a timeout, which would be too short with a screen reader. */
   pinControls: () => void;
   restartTimeout: () => void;
 };
 
-/** Hides the full-screen controls while the video plays and she does not touch them. */
+/** Hides the full-screen controls while the video plays and they receive no touch. */
 export function useControlsVisibility(): ControlsVisibility {
   const isPaused = usePlaybackState((state) => state.isPaused);
   const isLoading = usePlaybackState((state) => state.status === 'loading');

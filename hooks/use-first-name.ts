@@ -1,6 +1,6 @@
 import { useMemberData } from '@/hooks/use-account';
 
-/** Returns an empty string if she has not set a name. */
+/** Returns an empty string if `displayName` is empty. */
 export function useFirstName(): string {
   return useMemberData((data) => data.profile.displayName.split(' ')[0] ?? '');
 }

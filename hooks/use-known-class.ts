@@ -7,7 +7,7 @@ import { getClassOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { findCachedClass, toClassSummary } from '@/lib/explore/cached-summaries';
 
 type KnownClass = {
-  /** Available at once if a loaded list, her data or a download contains the class. */
+  /** Available at once if a loaded list, the member data or a download contains the class. */
   classItem: ClassItem | undefined;
   detail: ClassDetail | undefined;
   query: UseQueryResult<ClassDetail>;

@@ -5,6 +5,7 @@ import { sizes, spacing } from '@/constants/theme';
 type Layout = {
   width: number;
   height: number;
+  isLandscape: boolean;
   /** True on small phones, and when large text leaves as little room. */
   isNarrow: boolean;
   /** True on tablets, except in a narrow split view. */
@@ -22,6 +23,7 @@ export function useLayout(): Layout {
   return {
     width,
     height,
+    isLandscape: width > height,
     isNarrow: width / fontScale <= sizes.narrowScreenMaxWidth,
     isWide,
     screenInset,

@@ -13,9 +13,9 @@ type Membership = {
   title: string;
   /** One line with the status and its date. */
   summary: string;
-  /** What happens next, and what she can do about it. */
+  /** What happens next, and what the user can do about it. */
   explanation: string;
-  /** The store that bills her, as it is named inside a sentence. */
+  /** The store of the subscription, as it is named inside a sentence. */
   storeName: string;
 };
 

@@ -10,7 +10,7 @@ function hasEntitlement({ snapshot }: MemberState): boolean {
 }
 
 /**
- * Returns a function that closes the Paywall. It also closes when she becomes a member in another
+ * Returns a function that closes the Paywall. It also closes when the entitlement starts in another
  * way, such as an approved pending purchase or a purchase on another device.
  */
 export function usePaywallDismissal(): () => void {

@@ -7,7 +7,7 @@ import { createPlan } from '@/lib/api/generated';
 import { getToday } from '@/lib/dates/date-key';
 import type { Answers } from '@/lib/questionnaire/validation';
 
-/** Saves her answers, has the server generate a plan, and loads it. This needs a connection. */
+/** Saves the answers, has the server generate a plan, and loads it. This needs a connection. */
 export function usePlanGeneration(): UseMutationResult<void, Error, Answers> {
   const { syncLoop } = useAccount();
   // A retry with the same answers sends the same id, so it creates no second plan.

@@ -5,7 +5,7 @@ import { advancePlan } from '@/lib/plan/scheduling';
 
 export type SessionWithClass = PlannedSession & { classItem: ClassItem };
 
-/** Returns her plan as of today: overdue sessions are carried over, or the plan is completed. */
+/** Returns the plan as of today: overdue sessions are carried over, or the plan is completed. */
 export function usePlan(): Plan | null {
   const plan = useMemberData((data) => data.plan);
   const today = useToday();

@@ -48,7 +48,7 @@ export function usePlaybackRecording(
     const unsubscribeFromStore = store.subscribe((state, previous) => {
       const hasJustCompleted = state.isCompleted && !previous.isCompleted;
       const hasJustPaused = state.isPaused && !previous.isPaused;
-      // Played time is the clock, because Android suspends timers in the background.
+      // The interval counts `secondsWatched`, because Android suspends timers in the background.
       const isSaveDue = state.secondsWatched - savedState.secondsWatched >= SAVE_INTERVAL_SECONDS;
       if (hasJustCompleted) queueWorkout(state.secondsWatched);
       if (hasJustCompleted || hasJustPaused || isSaveDue) savePosition();

@@ -34,14 +34,14 @@ export function usePlayerSession(request: PlaybackRequest): PlaybackSession {
   const continuePlayback = useEffectEvent(({ startSeconds }: PlaybackRequest) => {
     const { isPaused, isCompleted } = session.store.getState();
     if (startSeconds !== undefined) session.seekTo(startSeconds);
-    // Another device may have continued the class since she paused it here.
+    // Another device may have continued the class since it was paused on this one.
     else if (isPaused && !isCompleted && resumeSeconds > 0) session.seekTo(resumeSeconds);
     if (session.store.getState().status === 'failed') void session.loadVideo();
     else session.setPaused(false);
   });
   useEffect(() => continuePlayback(request), [request]);
 
-  // A class that ends in the mini player or in picture in picture waits until she returns to it.
+  // A class that ends in the mini player or in picture in picture waits until the player is visible.
   const isSummaryDue = hasEnded && isExpanded && isInForeground && !request.isPreview;
   useEffect(() => {
     if (isSummaryDue) showCompletionSummary(request.classItem);

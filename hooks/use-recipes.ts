@@ -13,13 +13,13 @@ import { useToday } from '@/hooks/use-today';
 import { getRecipe, listRecipes, type GetRecipeResponse } from '@/lib/api/generated';
 import { filterRecipes, type ListedRecipe, type RecipeFilters } from '@/lib/nutrition/recipes';
 
-// The responses depend on her entitlement, so it is part of each query key.
+// The responses depend on the entitlement, so it is part of each query key.
 
 type RecipeSearch = {
   /** Undefined until the first page has loaded. */
   recipes: ListedRecipe[] | undefined;
   totalCount: number | undefined;
-  /** Undefined while she is offline and the results come from this week's stored menu. */
+  /** Undefined while the device is offline and the results come from this week's stored menu. */
   query: UseInfiniteQueryResult | undefined;
 };
 

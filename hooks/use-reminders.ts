@@ -14,12 +14,12 @@ const PERMISSION_QUERY_KEY = ['notificationPermission'];
 
 type ReminderSetting = {
   isEnabled: boolean;
-  /** True if she turned reminders on, but the device denies notifications. */
+  /** True if reminders are enabled, but the device denies notifications. */
   isBlocked: boolean;
   setEnabled: (isEnabled: boolean) => Promise<void>;
 };
 
-/** The permission is read again on foreground, since she may have changed it in Settings. */
+/** The permission is read again on foreground, since the user may have changed it in Settings. */
 function useNotificationPermission(): NotificationPermission | undefined {
   const { notifier } = useServices();
   return useQuery({ queryKey: PERMISSION_QUERY_KEY, queryFn: notifier.getPermission, staleTime: 0 })

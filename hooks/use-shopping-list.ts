@@ -16,7 +16,7 @@ export function useShoppingRows(): { rows: ShoppingRow[]; checkedRows: ShoppingR
   return { rows, checkedRows: rows.filter((row) => row.checked) };
 }
 
-/** Returns the week of the menu that is on her list, or null. */
+/** Returns the week of the menu that is on the shopping list, or null. */
 export function useShoppingWeekStart(): DateKey | null {
   return useMemberData(
     (data) => data.shoppingItems.find((item) => item.weekStart)?.weekStart ?? null,
@@ -24,7 +24,7 @@ export function useShoppingWeekStart(): DateKey | null {
 }
 
 type ShoppingEditor = {
-  /** Returns false, and says why, if the list has no room for `contents`. */
+  /** Returns false, and shows an error, if `contents` would exceed `MAX_SHOPPING_ITEMS`. */
   addItems: (contents: ShoppingItemContent[]) => boolean;
   /** Like `addItems`, and removes the items of any other menu. */
   replaceMenu: (contents: ShoppingItemContent[]) => boolean;
@@ -53,15 +53,11 @@ export function useShoppingEditor(): ShoppingEditor {
     addItems: (items) => {
       if (!checkCapacity(upsertItems(getItems(), items))) return false;
       queueOperation({ type: 'saveShoppingItems', operationId: randomUUID(), items });
-      // An item that she bought earlier has to be bought again.
-      const boughtItems = getItems().filter(
-        ({ id, checked }) => checked && items.some((item) => item.id === id),
-      );
-      if (boughtItems.length > 0)
-        setChecked(
-          boughtItems.map(({ id }) => id),
-          false,
-        );
+      // An item that is added again becomes unchecked.
+      const checkedIds = getItems()
+        .filter(({ id, checked }) => checked && items.some((item) => item.id === id))
+        .map(({ id }) => id);
+      if (checkedIds.length > 0) setChecked(checkedIds, false);
       return true;
     },
     replaceMenu: (items) => {

@@ -4,14 +4,11 @@ import type { ReactNode } from 'react';
 
 import { darkTheme } from '@/constants/theme';
 import { useMemberState } from '@/hooks/use-account';
-import { usePeriodicSync } from '@/tv/hooks/use-periodic-sync';
 import type { TvRoutes } from '@/tv/lib/routes';
 import { ClassDetailScreen } from '@/tv/screens/class-detail-screen';
 import { FirstSyncScreen } from '@/tv/screens/first-sync-screen';
 import { HomeScreen } from '@/tv/screens/home-screen';
 import { PlayerScreen } from '@/tv/screens/player-screen';
-
-const SYNC_INTERVAL_MS = 30_000;
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -34,6 +31,5 @@ function TvNavigator(): ReactNode {
 
 export function SignedInApp(): ReactNode {
   const hasSnapshot = useMemberState((state) => state.snapshot !== null);
-  usePeriodicSync(SYNC_INTERVAL_MS);
   return hasSnapshot ? <TvNavigator /> : <FirstSyncScreen />;
 }

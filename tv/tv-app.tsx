@@ -13,6 +13,9 @@ import { PairingScreen } from '@/tv/screens/pairing-screen';
 import { RevokedScreen } from '@/tv/screens/revoked-screen';
 import { SignedInApp } from '@/tv/signed-in-app';
 
+// A TV stays in the foreground for hours, so only polling fetches other devices' changes.
+const SYNC_INTERVAL_MS = 30_000;
+
 function SessionSwitch({ apiUrl }: { apiUrl: string }): ReactNode {
   const { account, wasRevoked } = useSession();
   if (wasRevoked) {
@@ -20,7 +23,7 @@ function SessionSwitch({ apiUrl }: { apiUrl: string }): ReactNode {
   }
   if (!account) return <PairingScreen apiUrl={apiUrl} />;
   return (
-    <AccountProvider key={account.token} account={account}>
+    <AccountProvider key={account.token} account={account} syncIntervalMs={SYNC_INTERVAL_MS}>
       <SignedInApp />
     </AccountProvider>
   );

@@ -6,7 +6,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { recordDisclaimerAcceptance } from '@/lib/auth/disclaimer';
 
-/** Shown when a new user opens her link on a device where she did not pass through Welcome. */
+/** Shown when a new user opens the sign-in link on a device that did not show Welcome. */
 export function DisclaimerScreen(): ReactNode {
   const { t } = useTranslation();
   const signOut = useSignOut();

@@ -27,10 +27,10 @@ export function WelcomeScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const { width, height, isNarrow, isWide, columnInset } = useLayout();
+  const { height, isLandscape, isNarrow, isWide, columnInset } = useLayout();
   const wasRevoked = useSession((session) => session.wasRevoked);
   const keyboardScroll = useKeyboardScroll();
-  const isSideBySide = isWide && width > height;
+  const isSideBySide = isWide && isLandscape;
 
   return (
     <Screen>

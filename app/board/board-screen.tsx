@@ -25,7 +25,7 @@ import { listPendingSessions } from '@/lib/plan/sessions';
 
 export function BoardScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isWide, width, height } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   const plan = usePlan();
   const today = useToday();
   const [selectedDate, selectDate] = useSelectedDate();
@@ -49,7 +49,7 @@ export function BoardScreen(): ReactNode {
               ) : (
                 <NewPlanCard doneCount={progress?.doneCount} />
               )}
-              {isWide && <UpcomingSessions columnCount={width > height ? 4 : 2} />}
+              {isWide && <UpcomingSessions columnCount={isLandscape ? 4 : 2} />}
             </>
           }
           secondary={

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChapterList } from '@/components/explore/chapter-list';
 import { ClassActions } from '@/components/explore/class-actions';
+import { ClassChapters } from '@/components/explore/class-chapters';
 import { ClassTags } from '@/components/explore/class-tags';
 import { CoachRow } from '@/components/explore/coach-row';
 import { EquipmentRow } from '@/components/explore/equipment-row';
@@ -74,7 +74,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactN
         <EquipmentRow equipment={classItem.equipment} />
       </RowGroup>
       {detail && (
-        <ChapterList
+        <ClassChapters
           chapters={detail.chapters}
           durationMin={detail.durationMin}
           onPlay={(startSeconds) => playClass(classItem, { sessionId, startSeconds })}

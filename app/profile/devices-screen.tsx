@@ -19,7 +19,7 @@ import { listDevicesOptions } from '@/lib/api/generated/@tanstack/react-query.ge
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // Subscribing again on focus reloads the list after she connects a TV.
+  // Subscribing again on focus reloads the list after a TV is connected.
   const { data, error, refetch } = useQuery({
     ...listDevicesOptions(),
     staleTime: 0,

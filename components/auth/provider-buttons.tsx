@@ -12,7 +12,7 @@ import { getErrorMessage } from '@/lib/api/errors';
 import { signInWithProvider, type ProviderName } from '@/lib/auth/provider-sign-in';
 
 type Props = {
-  /** Resolves to false, and shows why, if she has not accepted the disclaimer. */
+  /** Resolves to false, and shows why, if the disclaimer is not accepted. */
   confirmDisclaimer: () => Promise<boolean>;
 };
 
@@ -39,7 +39,7 @@ export function ProviderButtons({ confirmDisclaimer }: Props): ReactNode {
     setActiveName(undefined);
   }
 
-  const rule = (
+  const divider = (
     <Column flex>
       <Divider />
     </Column>
@@ -47,11 +47,11 @@ export function ProviderButtons({ confirmDisclaimer }: Props): ReactNode {
   return (
     <Column gap="gapInline">
       <Row gap="gapStack">
-        {rule}
+        {divider}
         <Text variant="bodySmall" color="textSubtle">
           {t('profile.providers.divider')}
         </Text>
-        {rule}
+        {divider}
       </Row>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <Row wrap gap="gapStack">

@@ -47,7 +47,7 @@ export function CatalogueGrid(props: Props): ReactNode {
   const { t } = useTranslation();
   const classList = useClassList(query);
   const { data, isLoadingError, isPlaceholderData } = classList;
-  // The previous query's empty result would read as the answer to this one.
+  // The previous query's empty result must not be displayed as this query's result.
   const classes = isPlaceholderData && data?.length === 0 ? undefined : data;
   const isEmpty = isLoadingError || classes?.length === 0;
   const headerIds = new Set(headerClasses?.map(({ id }) => id));

@@ -19,7 +19,7 @@ import { countSelectedValues, EMPTY_FILTERS } from '@/lib/explore/filters';
 import { searchOfflineClasses } from '@/lib/explore/offline-search';
 
 type Props = {
-  /** Shown above the grid until she searches or filters. */
+  /** Shown above the grid while there is no search text and no filter. */
   highlights?: ReactNode;
   /** The classes that `highlights` shows, which the grid does not repeat. */
   highlightedClasses?: ClassItem[];

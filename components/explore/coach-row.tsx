@@ -12,7 +12,7 @@ import type { ClassItem } from '@/lib/api/generated';
 
 type Props = { classItem: ClassItem; photoUrl: string | undefined };
 
-/** Links to the class's coach. An icon shows until her photo has loaded over it. */
+/** Links to the class's coach. An icon shows until `photoUrl` has loaded over it. */
 export function CoachRow({ classItem, photoUrl }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -18,7 +18,7 @@ import { showToast } from '@/lib/feedback/toast';
 
 type Props = { session: SessionWithClass; replacement: ClassItem; onClose: () => void };
 
-/** Describes the class that she picked. Confirming swaps it in and leaves the picker. */
+/** Describes `replacement`. Confirming swaps it into `session` and closes the picker. */
 export function SwapSheet({ session, replacement, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

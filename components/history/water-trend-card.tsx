@@ -12,7 +12,7 @@ import { getWaterTrend } from '@/lib/history/trends';
 const BAR_WIDTH_IN_DAYS = 0.6;
 const BAR_RADIUS = 4;
 
-/** Each bar fills up at her daily goal. */
+/** A full bar equals `waterGoalMl`. */
 export function WaterTrendCard(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

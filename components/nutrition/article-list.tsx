@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +14,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { aspectRatios, radii, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useToday } from '@/hooks/use-today';
-import type { ArticlePage, ArticleSummary } from '@/lib/api/generated';
+import type { ArticleSummary } from '@/lib/api/generated';
 import { listArticlesInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { cursorPaging } from '@/lib/api/paging';
+import { cursorPaging, flattenPages } from '@/lib/api/paging';
 import { countDaysBetween, toDateKey } from '@/lib/dates/date-key';
 
 const MIN_ROW_WIDTH = 330;
@@ -74,7 +74,7 @@ export function ArticleList(): ReactNode {
   const query = useInfiniteQuery({
     ...listArticlesInfiniteOptions(),
     ...cursorPaging,
-    select: ({ pages }: InfiniteData<ArticlePage>) => pages.flatMap(({ items }) => items),
+    select: flattenPages<ArticleSummary>,
   });
   const [latest, ...others] = query.data ?? [];
   const emptyState = query.isError ? (

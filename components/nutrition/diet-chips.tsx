@@ -4,17 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { HorizontalScroll } from '@/components/ui/horizontal-scroll';
 import type { DietTag } from '@/lib/api/generated';
+import { toggleItem } from '@/lib/collections';
 import { DIET_TAGS } from '@/lib/nutrition/recipes';
 
 type Props = { value: DietTag[]; onChange: (value: DietTag[]) => void };
 
 export function DietChips({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-
-  function toggleTag(tag: DietTag): void {
-    onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag]);
-  }
-
   return (
     <HorizontalScroll gap="gapInline">
       <Chip
@@ -27,7 +23,7 @@ export function DietChips({ value, onChange }: Props): ReactNode {
           key={tag}
           label={t(`nutrition.dietTags.${tag}`)}
           isSelected={value.includes(tag)}
-          onPress={() => toggleTag(tag)}
+          onPress={() => onChange(toggleItem(value, tag))}
         />
       ))}
     </HorizontalScroll>

@@ -31,11 +31,11 @@ export function PairingLayout({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { isNarrow, isWide } = useLayout();
-  const { ref: scrollRef, onLayout: followKeyboard } = useKeyboardScroll();
+  const { ref: scrollRef, onLayout: scrollAboveKeyboard } = useKeyboardScroll();
 
-  function revealForm(): void {
+  function scrollToForm(): void {
     if (alert) scrollRef.current?.scrollToEnd();
-    else followKeyboard();
+    else scrollAboveKeyboard();
   }
 
   return (
@@ -46,8 +46,8 @@ export function PairingLayout({
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={revealForm}
-        onContentSizeChange={revealForm}
+        onLayout={scrollToForm}
+        onContentSizeChange={scrollToForm}
         contentContainerStyle={[styles.content, isWide && styles.centered]}
       >
         <Column gap="insetCard" style={styles.column}>

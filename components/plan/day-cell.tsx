@@ -26,7 +26,7 @@ type Props = {
 };
 
 /** A calendar day: filled when done, dotted when planned, struck through when skipped or missed. */
-function Cell({ date, sessions, isToday, isSelected, onSelect }: Props): ReactNode {
+function BaseDayCell({ date, sessions, isToday, isSelected, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { disciplines } = useTheme();
   const styles = useStyles();
@@ -89,7 +89,7 @@ function Cell({ date, sessions, isToday, isSelected, onSelect }: Props): ReactNo
 }
 
 // Every edit creates new session objects, so cells are compared by content.
-export const DayCell = memo(Cell, isDeepEqual);
+export const DayCell = memo(BaseDayCell, isDeepEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: {

@@ -13,7 +13,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 type Props = {
-  /** The number of classes done in her finished plan. Undefined if she has never had a plan. */
+  /** The number of classes done in the finished plan. Undefined if the account has no plan. */
   doneCount?: number;
 };
 

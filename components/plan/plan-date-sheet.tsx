@@ -17,7 +17,7 @@ type Props = {
   action: 'move' | 'add';
   /** The date of the session that is being moved. */
   currentDate?: DateKey;
-  /** Receives a date inside the plan's window, after she has confirmed any stacking. */
+  /** Receives a date inside the plan's window, after the user has confirmed any stacking. */
   onConfirm: (date: DateKey) => void;
   onClose: () => void;
 };

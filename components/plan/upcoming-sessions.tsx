@@ -18,7 +18,7 @@ export function UpcomingSessions({ columnCount }: { columnCount: number }): Reac
   const { t } = useTranslation();
   const { formatDateLabel } = useFormatter();
   const navigation = useAppNavigation();
-  const { width, height } = useLayout();
+  const { isLandscape } = useLayout();
   const today = useToday();
   const sessions = usePlanSessions().filter(
     ({ status, scheduledDate }) => status === 'pending' && scheduledDate > today,
@@ -29,7 +29,7 @@ export function UpcomingSessions({ columnCount }: { columnCount: number }): Reac
       <SectionHeader title={t('plan.comingUp')} />
       <Row wrap align="flex-start" style={styles.grid}>
         {sessions
-          .slice(0, VISIBLE_SESSION_COUNT[height > width ? 'portrait' : 'landscape'])
+          .slice(0, VISIBLE_SESSION_COUNT[isLandscape ? 'landscape' : 'portrait'])
           .map(({ id, classId, classItem, scheduledDate }) => (
             <ClassTile
               key={id}

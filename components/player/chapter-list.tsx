@@ -11,7 +11,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { usePlayback, usePlaybackState } from '@/hooks/use-playback-session';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDuration } from '@/lib/dates/duration';
-import { findChapterIndex } from '@/lib/player/chapters';
+import { findChapterIndex, getChapterMinutes } from '@/lib/player/chapters';
 
 function ChapterTimeLeft({ endSeconds }: { endSeconds: number }): ReactNode {
   const { t } = useTranslation();
@@ -32,10 +32,10 @@ export function ChapterList({ onSelect }: { onSelect?: () => void }): ReactNode 
   if (chapters.length === 0) return null;
   return (
     <Card style={styles.card}>
-      {chapters.map(({ title, startSeconds, endSeconds }, index) => {
+      {chapters.map((chapter, index) => {
+        const { title, startSeconds, endSeconds } = chapter;
         const isCurrent = index === currentIndex;
         const isPast = index < currentIndex;
-        const minuteCount = Math.max(1, Math.round((endSeconds - startSeconds) / 60));
         return (
           <Touchable
             key={index}
@@ -60,7 +60,7 @@ export function ChapterList({ onSelect }: { onSelect?: () => void }): ReactNode 
             {isCurrent ? (
               <ChapterTimeLeft endSeconds={endSeconds} />
             ) : (
-              <TimeText>{t('common.minutes', { count: minuteCount })}</TimeText>
+              <TimeText>{t('common.minutes', { count: getChapterMinutes(chapter) })}</TimeText>
             )}
           </Touchable>
         );

@@ -42,16 +42,15 @@ function CompletionHeading({ title }: { title: string }): ReactNode {
   );
 }
 
-/** Covers the app after a finished class, with her progress and a mood prompt. */
+/** Covers the app after a finished class, with the plan's progress and a mood prompt. */
 export function CompletionSummary({ classItem }: { classItem: ClassItem }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { width, height, screenInset, columnInset } = useLayout();
+  const { isLandscape: isSideBySide, screenInset, columnInset } = useLayout();
   useBackHandler(true, closePlayer);
 
-  const isSideBySide = width > height;
   const paddingHorizontal = isSideBySide ? screenInset : columnInset;
   const cover = (
     <View style={styles.cover}>

@@ -28,7 +28,7 @@ function PanelTimeline(): ReactNode {
           ? t('player.chapterNumber', { number: chapter.number, total: chapters.length })
           : t(isPreview ? 'player.preview' : 'player.nowPlaying')}
       </Text>
-      {/* A chapter's title has one line, so that the bar stays under her finger during a drag. */}
+      {/* A chapter's title has one line, so that the seek bar does not move during a drag. */}
       <Text variant={isNarrow ? 'title' : 'headline'} numberOfLines={isPreview ? 2 : 1}>
         {chapter?.title ?? classItem.title}
       </Text>

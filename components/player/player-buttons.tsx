@@ -50,7 +50,7 @@ export function AirPlayButton(): ReactNode {
   );
 }
 
-/** Appears once the class counts as done, so that she can skip the rest of it. */
+/** Appears once the class counts as done, so that the user can skip the rest of it. */
 export function FinishButton(): ReactNode {
   const { t } = useTranslation();
   const { classItem, isPreview } = usePlayback().request;

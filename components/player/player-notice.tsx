@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { JoinButton } from '@/components/player/player-buttons';
 import { Button, TextButton } from '@/components/ui/button';
@@ -8,6 +8,7 @@ import { IconTile, type IconName } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePlayback, usePlaybackState } from '@/hooks/use-playback-session';
@@ -18,9 +19,7 @@ import { ConnectionRequiredError } from '@/lib/player/source-loader';
 type NoticeProps = { icon: IconName; title: string; message: string; children: ReactNode };
 
 function Notice({ icon, title, message, children }: NoticeProps): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <Column align="center" justify="center" gap="gapInline" style={styles.notice}>
       <IconTile name={icon} />

@@ -11,7 +11,7 @@ function KeepAwake(): null {
   return null;
 }
 
-/** The app's only video view. The class's cover stands in while there is no frame to show. */
+/** The app's only video view. It shows the class's cover while there is no video frame. */
 export function VideoSurface(): ReactNode {
   const { player, request } = usePlayback();
   const isPaused = usePlaybackState((state) => state.isPaused);

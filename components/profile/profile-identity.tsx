@@ -11,7 +11,7 @@ import { useMemberData } from '@/hooks/use-account';
 
 const AVATAR_SIZE = 64;
 
-/** Her name, level and goal. Pressing it edits the name. */
+/** The user's name, level and goal. Pressing it edits the name. */
 export function ProfileIdentity(): ReactNode {
   const { t } = useTranslation();
   const { displayName, goal, level } = useMemberData((data) => data.profile);

@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
 import { LEVELS } from '@/lib/catalogue/options';
 import { PLAN_WEEK_COUNT } from '@/lib/plan/scheduling';
-import { GOALS, PLACES, type Answers, type Step } from '@/lib/questionnaire/validation';
+import { GOALS, PLACE_PREFERENCES, type Answers, type Step } from '@/lib/questionnaire/validation';
 
 const ICONS = {
   getStronger: 'barbell-outline',
@@ -62,7 +62,7 @@ function DisciplinesStep({ control }: Props): ReactNode {
 function PlaceStep({ control }: Props): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'place' }).field;
-  const choices = PLACES.map((place) => ({
+  const choices = PLACE_PREFERENCES.map((place) => ({
     value: place,
     icon: ICONS[place],
     title: t(`questionnaire.places.${place}`),

@@ -17,7 +17,7 @@ import type { ShoppingRow } from '@/lib/shopping/merging';
 type Props = { row: ShoppingRow; isEditing: boolean };
 
 /** A row is deleted by a swipe, by its screen reader action, or by its button while editing. */
-function RowItem({ row, isEditing }: Props): ReactNode {
+function BaseShoppingRowItem({ row, isEditing }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { toggleRow, deleteRows } = useShoppingEditor();
@@ -82,7 +82,7 @@ function RowItem({ row, isEditing }: Props): ReactNode {
 }
 
 // Every change merges the items into new row objects, so rows are compared by content.
-export const ShoppingRowItem = memo(RowItem, isDeepEqual);
+export const ShoppingRowItem = memo(BaseShoppingRowItem, isDeepEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.cardBackground },

@@ -6,7 +6,7 @@ import { useMemberState } from '@/hooks/use-account';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useStorageHealth } from '@/lib/storage/storage-health';
 
-/** Says when her changes cannot reach the server or the device's storage. */
+/** Warns when changes cannot reach the server or the device's storage. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -36,12 +36,12 @@ export function CoverScreen(props: Props): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { width, height, isNarrow, isWide, screenInset, columnInset } = useLayout();
+  const { width, height, isLandscape, isNarrow, isWide, screenInset, columnInset } = useLayout();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const [isScrolledPastCover, setIsScrolledPastCover] = useState(false);
 
-  const isSideBySide = isWide && width > height;
+  const isSideBySide = isWide && isLandscape;
   const maxCoverHeight = height * MAX_COVER_SHARE[isNarrow ? 'narrow' : 'regular'];
   const coverHeight = isWide
     ? maxCoverHeight

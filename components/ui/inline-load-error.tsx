@@ -8,7 +8,7 @@ import { getErrorMessage } from '@/lib/api/errors';
 
 type Props = { error: unknown; onRetry: () => unknown };
 
-/** Stands in for the part of a screen that failed to load, while the rest stays usable. */
+/** Replaces the part of a screen that failed to load, while the rest stays usable. */
 export function InlineLoadError({ error, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   return (

@@ -7,9 +7,10 @@ import {
   type PlaybackPosition,
   type WorkoutLog,
 } from '@/lib/api/generated';
+import { upsertItem } from '@/lib/collections';
 import { addToTotals } from '@/lib/history/totals';
 import { completeSession } from '@/lib/plan/completion';
-import { includeClasses, upsertItem, type OperationHandler } from '@/lib/sync/operation-handler';
+import { includeClasses, type OperationHandler } from '@/lib/sync/operation-handler';
 
 const logWorkout: OperationHandler<{ log: WorkoutLog; classItem: ClassItem }> = {
   applyLocally: (snapshot, { log, classItem }) => {

@@ -17,7 +17,7 @@ export type Workout = {
 export function listWorkoutOperations(data: Snapshot, workout: Workout, now: Date): Operation[] {
   const { classItem, startedFromSessionId, secondsWatched } = workout;
   const classId = classItem.id;
-  // A class that runs past midnight counts for the day on which she began it.
+  // A class that runs past midnight counts for the day on which it started.
   const date = toDateKey(new Date(now.getTime() - secondsWatched * 1000));
   const plan = data.plan && advancePlan(data.plan, date);
   const sessionId =
@@ -39,7 +39,7 @@ export function listWorkoutOperations(data: Snapshot, workout: Workout, now: Dat
   const logOperation: Operation = { type: 'logWorkout', log, classItem };
   if (!plan || plan === data.plan || !sessionId || !isEntitled(data.entitlement))
     return [logOperation];
-  // Storing the carry-over first keeps the other sessions on the dates where she saw them.
+  // Storing the carry-over first keeps the other sessions on their displayed dates.
   return [
     {
       type: 'editPlan',

@@ -25,7 +25,7 @@ async function requestGoogleSession(provider: IdentityProvider): Promise<Session
   return (await signInWithGoogle({ body })).data;
 }
 
-/** Starts a session, unless she cancels the provider's dialog. */
+/** Starts a session, unless the user cancels the provider's dialog. */
 export async function signInWithProvider(
   name: ProviderName,
   provider: IdentityProvider,

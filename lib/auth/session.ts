@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { SessionToken } from '@/lib/api/generated';
+import { signOut, type SessionToken } from '@/lib/api/generated';
 import { configureApi } from '@/lib/api/http';
 import { answerConfirmation } from '@/lib/feedback/confirmation';
 import { showError } from '@/lib/feedback/toast';
@@ -96,4 +96,9 @@ export async function endSession(): Promise<void> {
   const { account } = useSession.getState();
   await closeAccount({ wasRevoked: false });
   await account?.storage.eraseItems();
+}
+
+/** If the request fails, `token` stays in the list of devices, where the user can revoke it. */
+export function revokeTokenInBackground(token: string): void {
+  signOut({ auth: token }).catch(() => undefined);
 }

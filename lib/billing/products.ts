@@ -8,7 +8,7 @@ export function getProductId(term: Term): string {
   return `${APP_IDENTIFIER}.${term}`;
 }
 
-/** Returns the page of the store that bills her, which may not be this device's store. */
+/** Returns the page of the subscription's store, which may not be this device's store. */
 export function getManagementUrl({ store, term }: Entitlement): string {
   if (store !== 'google') return 'https://apps.apple.com/account/subscriptions';
   const query = term ? `?sku=${getProductId(term)}&package=${APP_IDENTIFIER}` : '';

@@ -96,7 +96,7 @@ export function createDownloadQueue(options: QueueOptions): DownloadQueue {
   async function restoreDownloads(): Promise<void> {
     await store.persist.rehydrate();
     const hasStoredList = (await account.storage.getItem(DOWNLOADS_STORAGE_KEY)) !== null;
-    // The files of an unreadable list would otherwise use space that she cannot free.
+    // The files of an unreadable list would otherwise use space that the user cannot free.
     if (hasStoredList && getDownloads().length === 0) {
       await files.deleteAccountFiles(account.userId);
     }

@@ -9,7 +9,7 @@ import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 const STORE_VERSION = 1;
 export const DOWNLOADS_STORAGE_KEY = 'downloads';
 
-/** `downloads` is in the order of her requests. */
+/** `downloads` is in request order. */
 type DownloadState = { downloads: Download[] };
 
 export type DownloadStore = Mutate<StoreApi<DownloadState>, [['zustand/persist', unknown]]>;

@@ -5,6 +5,7 @@ import {
   listClassesInfiniteQueryKey,
   listProgramsInfiniteQueryKey,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { flattenPages } from '@/lib/api/paging';
 
 // `getProgramQueryKey` requires an id, so it cannot build the prefix that matches every program.
 const PROGRAM_DETAIL_KEY_PREFIX = [{ _id: 'getProgram' }];
@@ -12,8 +13,7 @@ const PROGRAM_DETAIL_KEY_PREFIX = [{ _id: 'getProgram' }];
 function listCachedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
   return queryClient
     .getQueriesData<InfiniteData<{ items: Item[] }>>({ queryKey })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items);
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
 }
 
 /** Returns the class's summary from any class list or program that has been loaded. */
@@ -33,7 +33,7 @@ export function findCachedProgram(
   return programs.find(({ id }) => id === programId);
 }
 
-/** Omits the detail's own fields, so that signed URLs are never stored with her data. */
+/** Omits the detail's own fields, so that signed URLs are never stored with member data. */
 export function toClassSummary(detail: ClassDetail): ClassItem {
   const { description, chapters, coachPhotoUrl, previewUrl, videoUrl, streamUrl, ...summary } =
     detail;

@@ -1,13 +1,12 @@
 import type { ClassItem } from '@/lib/api/generated';
 import { matchesFilters, type ClassFilters } from '@/lib/explore/filters';
 import { i18n } from '@/lib/i18n/i18n';
+import { normalizeSearchText } from '@/lib/text';
 
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const MIN_TYPO_WORD_LENGTH = 4;
 
 function splitWords(text: string): string[] {
-  const unaccented = text.normalize('NFKD').replace(COMBINING_ACCENTS, '');
-  return unaccented.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  return normalizeSearchText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
 function listSearchableWords({ title, coachName, disciplineId }: ClassItem): string[] {

@@ -20,7 +20,7 @@ export function answerConfirmation(isConfirmed: boolean): void {
   useConfirmation.setState({ pending: null });
 }
 
-/** Shows a dialog, and resolves to true if she confirms it. */
+/** Shows a dialog, and resolves to true if the user confirms it. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   answerConfirmation(false);
   Keyboard.dismiss();

@@ -3,8 +3,8 @@ import type { ClassItem, Coach, CoachTotal } from '@/lib/api/generated';
 export type RankedCoach = CoachTotal & { name: string; thumbnailUrl: string | undefined };
 
 /**
- * Returns her coaches, most classes first. `coaches` is empty offline, so a name may also come
- * from one of `classes`. A coach who is in neither is left out.
+ * Returns the coaches of `totals`, most classes first. `coaches` is empty offline, so a name may
+ * also come from one of `classes`. A coach who is in neither is omitted.
  */
 export function rankCoaches(
   totals: CoachTotal[],

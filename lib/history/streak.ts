@@ -7,7 +7,7 @@ export type CurrentStreak = { weekCount: number; startDate: DateKey };
 
 type StreakInput = {
   workoutDates: DateKey[];
-  /** The server's figure, which reaches further back than `workoutDates`. */
+  /** The server's value, which covers earlier dates than `workoutDates`. */
   latestStreak: WeekStreak | null;
   today: DateKey;
   weekStartsOn: number;

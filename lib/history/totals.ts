@@ -1,5 +1,5 @@
 import type { ClassItem, HistoryTotals } from '@/lib/api/generated';
-import { upsertItem } from '@/lib/sync/operation-handler';
+import { upsertItem } from '@/lib/collections';
 
 /** Counts one completed class, at its full duration, as the server does. */
 export function addToTotals(totals: HistoryTotals, classItem: ClassItem): HistoryTotals {

@@ -9,7 +9,7 @@ function isLanguage(code: string | null): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 
-/** Returns her chosen language, or else the first device language that the app supports. */
+/** Returns the preferred language, or else the first device language that the app supports. */
 export function resolveLanguage(): Language {
   const deviceLanguages = getLocales().map(({ languageCode }) => languageCode);
   return usePreferences.getState().language ?? deviceLanguages.find(isLanguage) ?? 'en';

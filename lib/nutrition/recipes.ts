@@ -1,4 +1,5 @@
 import type { DietTag, Recipe, RecipeIngredient, RecipePage } from '@/lib/api/generated';
+import { normalizeSearchText } from '@/lib/text';
 
 export const DIET_TAGS: DietTag[] = [
   'vegetarian',
@@ -11,7 +12,7 @@ export const DIET_TAGS: DietTag[] = [
 /** The range of a recipe's servings, and of the profile's `householdSize`. */
 export const SERVINGS_RANGE = { min: 1, max: 12 };
 
-/** It has only a title and images unless she has an entitlement. */
+/** Without an entitlement, it has only a title and images. */
 export type ListedRecipe = RecipePage['items'][number];
 
 export type RecipeFilters = { q: string; dietTag: DietTag[] };
@@ -25,19 +26,12 @@ export function listVisibleTags(dietTags: DietTag[]): DietTag[] {
   return dietTags.filter((tag) => tag !== 'vegetarian' || !dietTags.includes('vegan'));
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** The offline counterpart of the server's search. It does not correct typos. */
 export function filterRecipes(recipes: Recipe[], { q, dietTag }: RecipeFilters): Recipe[] {
-  const words = normalizeText(q).split(/[\s,'’-]+/);
+  const words = normalizeSearchText(q).split(/[\s,'’-]+/);
   return recipes.filter(({ title, ingredients, dietTags }) => {
     const names = ingredients.flatMap(({ name, pluralName }) => [name, pluralName]);
-    const searchText = normalizeText([title, ...names, ...dietTags].join(' '));
+    const searchText = normalizeSearchText([title, ...names, ...dietTags].join(' '));
     return (
       dietTag.every((tag) => dietTags.includes(tag)) &&
       words.every((word) => searchText.includes(word))

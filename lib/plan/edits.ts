@@ -87,7 +87,7 @@ export function applyPlanEdit(plan: Plan, edit: PlanEdit, today: DateKey): Plan 
 }
 
 /**
- * Advances the plan to the operation's day, which is the plan that she saw, and applies the edit.
+ * Advances the plan to the operation's day, as it was displayed then, and applies the edit.
  * Returns `plan` itself if the operation is already applied or targets another plan.
  */
 export function applyPlanOperation(plan: Plan, operation: PlanOperation): Plan {

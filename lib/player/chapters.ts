@@ -1,3 +1,5 @@
+import { secondsInMinute } from 'date-fns/constants';
+
 import type { Chapter } from '@/lib/api/generated';
 
 type TimeRange = { startSeconds: number; endSeconds: number };
@@ -35,4 +37,9 @@ export function getElapsedFraction(
 ): number {
   if (positionSeconds >= endSeconds) return 1;
   return Math.max(0, (positionSeconds - startSeconds) / (endSeconds - startSeconds));
+}
+
+/** Returns the chapter's duration in whole minutes, at least 1. */
+export function getChapterMinutes({ startSeconds, endSeconds }: ChapterRange): number {
+  return Math.max(1, Math.round((endSeconds - startSeconds) / secondsInMinute));
 }

@@ -10,7 +10,7 @@ type PlayerState = {
   request: PlaybackRequest | null;
   isExpanded: boolean;
   fullScreenMode: FullScreenMode;
-  /** The position under her finger while she drags the progress bar. */
+  /** The position of the seek bar's thumb during a drag. */
   scrubSeconds: number | null;
   /** The class whose completion summary is shown. */
   completedClass: ClassItem | null;

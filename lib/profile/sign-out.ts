@@ -1,5 +1,4 @@
-import { signOut } from '@/lib/api/generated';
-import { endSession, type Account } from '@/lib/auth/session';
+import { endSession, revokeTokenInBackground, type Account } from '@/lib/auth/session';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { i18n } from '@/lib/i18n/i18n';
 import { usePreferences } from '@/lib/preferences/preferences-store';
@@ -43,7 +42,6 @@ export async function requestSignOut(
     }));
   if (!isConfirmed) return;
 
-  // If the revocation fails, the token stays in her list of devices, where she can revoke it.
-  signOut({ auth: account.token }).catch(() => undefined);
+  revokeTokenInBackground(account.token);
   await eraseLocalAccount(account, services);
 }

@@ -12,13 +12,13 @@ export const GOALS = [
   'reduceStress',
 ] as const satisfies Goal[];
 
-export const PLACES = ['home', 'gym', 'both'] as const satisfies PlacePreference[];
+export const PLACE_PREFERENCES = ['home', 'gym', 'both'] as const satisfies PlacePreference[];
 
 export const questionnaireSchema = z.extend(scheduleSchema, {
   goal: z.enum(GOALS),
   level: z.enum(LEVELS),
   disciplines: z.array(z.enum(DISCIPLINES)).check(z.minLength(1)),
-  place: z.enum(PLACES),
+  place: z.enum(PLACE_PREFERENCES),
 });
 
 export type Answers = z.infer<typeof questionnaireSchema>;

@@ -36,7 +36,7 @@ async function requestGoogleCredential(): Promise<GoogleCredential | null> {
   await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
   const response = await GoogleSignin.signIn();
   if (response.type === 'cancelled') return null;
-  // Otherwise the next sign-in on this device would reuse her Google account without asking.
+  // Otherwise the next sign-in on this device would reuse the Google account without asking.
   await GoogleSignin.signOut();
   const { idToken } = response.data;
   if (!idToken) throw new Error('Google returned no idToken. Check webClientId.');

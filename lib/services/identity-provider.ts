@@ -8,7 +8,7 @@ export type AppleCredential = {
 
 export type GoogleCredential = { idToken: string };
 
-/** Each request resolves to null if she cancels it. */
+/** Each request resolves to null if the user cancels it. */
 export type IdentityProvider = {
   isAppleSupported: boolean;
   requestAppleCredential: (nonce: string) => Promise<AppleCredential | null>;

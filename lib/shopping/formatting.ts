@@ -67,7 +67,7 @@ export function getIngredientName(
   return isSingular ? name : (pluralName ?? name);
 }
 
-/** `quantity` is empty for an item that she typed. */
+/** `quantity` is empty for a manual item. */
 export function formatRow(row: ShoppingRow, t: TFunction): { name: string; quantity: string } {
   const quantities = row.quantities.map(roundUpPieces);
   return {

@@ -1,7 +1,7 @@
 import type { MealPlan, Recipe, ShoppingItem, ShoppingItemContent } from '@/lib/api/generated';
+import { groupValues } from '@/lib/collections';
 import { listMeals } from '@/lib/nutrition/menu';
 import { scaleIngredients } from '@/lib/nutrition/recipes';
-import { groupValues } from '@/lib/shopping/grouping';
 import { sumQuantities } from '@/lib/shopping/quantities';
 
 /** Ids depend only on `idPrefix`, ingredient and unit, so a repeated call doubles nothing. */

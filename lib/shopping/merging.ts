@@ -1,8 +1,8 @@
 import type { Aisle, ShoppingItem } from '@/lib/api/generated';
-import { groupValues, type Group } from '@/lib/shopping/grouping';
+import { groupValues, type Group } from '@/lib/collections';
 import { sumQuantities, type Quantity } from '@/lib/shopping/quantities';
 
-/** One line of the list: every item of one ingredient, or one item that she typed. */
+/** One line of the list: every item of one ingredient, or one manual item. */
 export type ShoppingRow = Pick<ShoppingItem, 'name' | 'pluralName' | 'aisle' | 'checked'> & {
   key: string;
   itemIds: string[];
@@ -12,7 +12,7 @@ export type ShoppingRow = Pick<ShoppingItem, 'name' | 'pluralName' | 'aisle' | '
 
 export type AisleSection = { aisle: Aisle; data: ShoppingRow[] };
 
-// Typed items are in "other". It comes first, so that a new one is visible above the keyboard.
+// Manual items are in "other". It comes first, so that a new one is visible above the keyboard.
 const AISLE_ORDER: Aisle[] = [
   'other',
   'produce',
@@ -46,7 +46,7 @@ function buildRow(items: Group<ShoppingItem>): ShoppingRow {
   };
 }
 
-/** Returns one row for each ingredient id and each typed item, sorted by name. */
+/** Returns one row for each ingredient id and each manual item, sorted by name. */
 export function mergeIngredients(items: ShoppingItem[]): ShoppingRow[] {
   const { compare } = new Intl.Collator();
   return groupValues(items, getRowKey)

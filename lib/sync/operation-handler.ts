@@ -14,11 +14,6 @@ export type OperationHandler<Operation> = {
   sendToServer: (operation: Operation, snapshot: Snapshot) => Promise<SnapshotUpdate | void>;
 };
 
-/** Returns `items` with `item` first, and without any other item that has the same `key` value. */
-export function upsertItem<Item>(items: Item[], item: Item, key: keyof Item): Item[] {
-  return [item, ...items.filter((other) => other[key] !== item[key])];
-}
-
 /** Adds the class summaries that an operation refers to, so that screens can show them offline. */
 export function includeClasses(snapshot: Snapshot, classes: ClassItem[]): Snapshot {
   const missing = classes.filter(({ id }) => !snapshot.classes.some((known) => known.id === id));

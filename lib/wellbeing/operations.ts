@@ -1,5 +1,6 @@
 import { saveHydration, saveMood, type HydrationEntry, type MoodEntry } from '@/lib/api/generated';
-import { upsertItem, type OperationHandler } from '@/lib/sync/operation-handler';
+import { upsertItem } from '@/lib/collections';
+import type { OperationHandler } from '@/lib/sync/operation-handler';
 
 const setHydration: OperationHandler<{ entry: HydrationEntry }> = {
   getReplacementKey: ({ entry }) => entry.date,

@@ -2,17 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/stack';
+import { useAccount } from '@/hooks/use-account';
+import { usePeriodicSync } from '@/hooks/use-periodic-sync';
 import { SplitScreen } from '@/tv/components/ui/split-screen';
 import { StepList } from '@/tv/components/ui/step-list';
 import { TvButton } from '@/tv/components/ui/tv-button';
-import { usePeriodicSync } from '@/tv/hooks/use-periodic-sync';
 
 const PURCHASE_POLL_INTERVAL_MS = 5000;
 
 /** Shown instead of a class until she subscribes, which only the phone can do. */
 export function MembershipScreen({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  usePeriodicSync(PURCHASE_POLL_INTERVAL_MS);
+  usePeriodicSync(useAccount().syncLoop, PURCHASE_POLL_INTERVAL_MS);
   return (
     <SplitScreen title={t('tv.membership.title')} onBack={onClose}>
       <StepList

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount, useMemberState } from '@/hooks/use-account';
-import { signOut } from '@/lib/api/generated';
-import { endSession } from '@/lib/auth/session';
+import { endSession, revokeTokenInBackground } from '@/lib/auth/session';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { TvButton } from '@/tv/components/ui/tv-button';
 
-/** Always asks first, because signing in again needs her phone. */
+/** Always asks first, because signing in again needs the phone. */
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const { token } = useAccount();
@@ -25,8 +24,7 @@ export function SignOutButton(): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Offline, the TV stays in her list of devices, where she can revoke it.
-    signOut({ auth: token }).catch(() => undefined);
+    revokeTokenInBackground(token);
     await endSession();
   }
 

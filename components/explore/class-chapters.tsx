@@ -10,11 +10,11 @@ import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
 import type { Chapter } from '@/lib/api/generated';
 import { formatDuration } from '@/lib/dates/duration';
-import { listChapterRanges } from '@/lib/player/chapters';
+import { getChapterMinutes, listChapterRanges } from '@/lib/player/chapters';
 
 type Props = { chapters: Chapter[]; durationMin: number; onPlay: (startSeconds: number) => void };
 
-export function ChapterList({ chapters, durationMin, onPlay }: Props): ReactNode {
+export function ClassChapters({ chapters, durationMin, onPlay }: Props): ReactNode {
   const { t } = useTranslation();
   const ranges = listChapterRanges(chapters, durationMin * secondsInMinute);
   if (ranges.length === 0) return null;
@@ -24,8 +24,8 @@ export function ChapterList({ chapters, durationMin, onPlay }: Props): ReactNode
         title={t('explore.detail.chapters')}
         detail={t('explore.detail.chapterCount', { count: ranges.length })}
       />
-      {ranges.map(({ title, startSeconds, endSeconds }, index) => {
-        const minutes = Math.max(1, Math.round((endSeconds - startSeconds) / secondsInMinute));
+      {ranges.map((range, index) => {
+        const { title, startSeconds } = range;
         const time = formatDuration(startSeconds);
         return (
           <Fragment key={startSeconds}>
@@ -42,7 +42,7 @@ export function ChapterList({ chapters, durationMin, onPlay }: Props): ReactNode
                 {title}
               </Text>
               <Text variant="bodySmall" color="textSubtle">
-                {t('common.minutes', { count: minutes })}
+                {t('common.minutes', { count: getChapterMinutes(range) })}
               </Text>
             </Touchable>
           </Fragment>
