@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from sqladmin import Admin, ModelView
 from sqladmin.authentication import login_required
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine
 from starlette.middleware import Middleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
@@ -12,8 +13,9 @@ from starlette.responses import RedirectResponse, Response
 from wtforms import Form
 
 from ritma.admin.authentication import BASE_PATH, EditorAuthentication, get_csrf_token
+from ritma.admin.content import get_item_name
 from ritma.admin.fields import format_choice
-from ritma.admin.lookups import LookupKind, get_item_name, load_selected_labels
+from ritma.admin.lookups import LookupKind, load_selected_labels
 from ritma.admin.overview import load_overview
 from ritma.admin.publication import list_allowed_statuses
 from ritma.admin.router import MAX_IMAGE_UPLOAD_MB, router
@@ -78,11 +80,25 @@ async def load_lookup_labels(request: Request, form: Form) -> dict[tuple[LookupK
         return await load_selected_labels(database, form)
 
 
-def mount_back_office(app: FastAPI, engine: AsyncEngine, settings: Settings) -> None:
-    authentication = EditorAuthentication(settings)
+def build_template_globals(settings: Settings) -> dict[str, object]:
+    return {
+        "build_image_url": build_image_url,
+        "format_cell": format_cell,
+        "format_choice": format_choice,
+        "get_csrf_token": get_csrf_token,
+        "get_item_name": get_item_name,
+        "list_allowed_statuses": list_allowed_statuses,
+        "load_lookup_labels": load_lookup_labels,
+        "day_names": DAY_NAMES,
+        "max_image_upload_mb": MAX_IMAGE_UPLOAD_MB,
+        "max_video_upload_mb": settings.max_video_upload_mb,
+        "statuses": list(PublicationStatus),
+    }
 
-    # Only these routes accept large bodies, and they authenticate the editor before reading one.
+
+def mount_json_api(app: FastAPI, settings: Settings, authentication: EditorAuthentication) -> None:
     json_api = FastAPI(openapi_url=None, middleware=authentication.middlewares)
+    # Only these routes accept large bodies, and they authenticate the editor before reading one.
     json_api.add_middleware(
         RequestBodyLimitMiddleware, max_body_size=settings.max_video_upload_mb * 1_000_000
     )
@@ -92,6 +108,11 @@ def mount_back_office(app: FastAPI, engine: AsyncEngine, settings: Settings) -> 
     register_error_handlers(json_api)
     app.mount(f"{BASE_PATH}/api", json_api)
 
+
+def mount_back_office(app: FastAPI, engine: AsyncEngine, settings: Settings) -> None:
+    authentication = EditorAuthentication(settings)
+    # Mounted first, so that the pages' prefix does not shadow it.
+    mount_json_api(app, settings, authentication)
     back_office = BackOffice(
         app,
         engine,
@@ -103,20 +124,9 @@ def mount_back_office(app: FastAPI, engine: AsyncEngine, settings: Settings) -> 
     )
     back_office.admin.state = app.state
     back_office.admin.add_route("/logout", back_office.logout, methods=["POST"])
-    back_office.admin.add_exception_handler(OperationalError, back_office.handle_database_outage)
-    back_office.templates.env.globals.update(
-        build_image_url=build_image_url,
-        format_cell=format_cell,
-        format_choice=format_choice,
-        get_csrf_token=get_csrf_token,
-        get_item_name=get_item_name,
-        list_allowed_statuses=list_allowed_statuses,
-        load_lookup_labels=load_lookup_labels,
-        day_names=DAY_NAMES,
-        max_image_upload_mb=MAX_IMAGE_UPLOAD_MB,
-        max_video_upload_mb=settings.max_video_upload_mb,
-        statuses=list(PublicationStatus),
-    )
+    for error_type in (OperationalError, PoolTimeoutError):
+        back_office.admin.add_exception_handler(error_type, back_office.handle_database_outage)
+    back_office.templates.env.globals.update(build_template_globals(settings))
     for path, view in VIEWS_BY_PATH.items():
         view.identity = path
         back_office.add_view(view)

@@ -2,18 +2,15 @@
 
 import re
 from collections.abc import Callable, Iterable
-from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
-from pydantic import TypeAdapter
 from wtforms import (
     Field,
     FieldList,
     Form,
     FormField,
     HiddenField,
-    RadioField,
     SelectField,
     SelectMultipleField,
     StringField,
@@ -22,21 +19,19 @@ from wtforms import (
 )
 from wtforms.form import BaseForm
 from wtforms.validators import DataRequired, Length, Optional, Regexp
-from wtforms.widgets import CheckboxInput, HiddenInput, TextInput
+from wtforms.widgets import CheckboxInput, TextInput
 
 from ritma.admin.parsing import format_number, normalize_line, normalize_text, parse_number
-from ritma.core.publishing import PublicationStatus
-from ritma.core.schemas import Timestamp
 
 REQUIRED_MESSAGE = "Fill this in."
 CHOICE_REQUIRED = DataRequired("Choose one.")
 MAX_PARSED_TEXT_LENGTH = 10_000
-TIMESTAMP_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Timestamp)
+IRREGULAR_LABELS = {"hiit": "HIIT", "glutenFree": "Gluten-free", "dairyFree": "Dairy-free"}
 
 
 def format_choice(value: str) -> str:
     """Return the label of an enum value: "fishAndMeat" becomes "Fish and meat"."""
-    return "HIIT" if value == "hiit" else re.sub("(?=[A-Z])", " ", value).capitalize()
+    return IRREGULAR_LABELS.get(value, re.sub("(?=[A-Z])", " ", value).capitalize())
 
 
 def list_choices(members: Iterable[StrEnum]) -> list[tuple[str, str]]:
@@ -139,27 +134,4 @@ def create_number_field(
         format_value=format_number,
         validators=[require_value] if is_required else [],
         description=description,
-    )
-
-
-def parse_timestamp(text: str) -> datetime:
-    try:
-        return TIMESTAMP_ADAPTER.validate_python(text)
-    except ValueError:
-        raise ValueError("Choose a date and time.") from None
-
-
-class PublishableForm(Form):
-    status = RadioField(
-        "Status",
-        choices=list_choices(PublicationStatus),
-        coerce=PublicationStatus,
-        default=PublicationStatus.DRAFT,
-    )
-    # The page's script converts between this value and the editor's time zone.
-    published_at = ParsedField(
-        "Goes live on",
-        parse_text=parse_timestamp,
-        format_value=datetime.isoformat,
-        widget=HiddenInput(),
     )

@@ -4,51 +4,35 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from typing import Any, Literal
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, and_, func, select, true
+from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from wtforms import Field, FieldList, FormField
 
+from ritma.admin.content import Content, get_item_name, parse_id
 from ritma.admin.fields import format_choice
+from ritma.admin.search import SEARCH_TEXTS, build_match_condition
 from ritma.catalogue.models import ClassModel, CoachModel
 from ritma.core.publishing import PublicationStatus, PublishableModel
-from ritma.core.schemas import MAX_INTEGER, Schema
+from ritma.core.schemas import Schema
 from ritma.core.search import normalize_query
 from ritma.nutrition.models import IngredientModel, RecipeModel
 
 LookupKind = Literal["coaches", "classes", "recipes", "ingredients"]
-Content = PublishableModel | IngredientModel
 
 MAX_OPTIONS = 30
+# Each kind's model, and the name column that ranks its matches.
 LOOKUP_SOURCES: dict[LookupKind, tuple[type[Content], SQLColumnExpression[str]]] = {
     "coaches": (CoachModel, CoachModel.display_name),
-    "classes": (
-        ClassModel,
-        func.concat_ws(
-            " ",
-            ClassModel.search_text,
-            ClassModel.duration_min,
-            "min",
-            ClassModel.level,
-            ClassModel.place,
-        ),
-    ),
+    "classes": (ClassModel, ClassModel.title),
     "recipes": (RecipeModel, RecipeModel.title),
-    "ingredients": (
-        IngredientModel,
-        func.concat_ws(" ", IngredientModel.name, IngredientModel.plural_name),
-    ),
+    "ingredients": (IngredientModel, IngredientModel.name),
 }
 
 
 class Option(Schema):
     id: int
     text: str
-
-
-def parse_id(text: str) -> int | None:
-    is_valid = text.isdecimal() and len(text) <= len(str(MAX_INTEGER)) and int(text) <= MAX_INTEGER
-    return int(text) if is_valid else None
 
 
 class LookupField(Field):
@@ -62,18 +46,7 @@ class LookupField(Field):
         self.data = parse_id(valuelist[0]) if valuelist else None
 
 
-def build_match_condition(text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
-    """Require each word of `query` in `text`, ignoring case and accents."""
-    folded_text = func.lower(func.unaccent(text), type_=Text)
-    words = normalize_query(query).split()
-    return and_(true(), *(folded_text.contains(func.unaccent(word, type_=Text)) for word in words))
-
-
-def get_item_name(item: Content) -> str:
-    return str(getattr(item, "title", item))
-
-
-def describe_option(item: Content) -> Option:
+def build_option(item: Content) -> Option:
     details = [get_item_name(item)]
     if isinstance(item, ClassModel):
         details += [str(item.coach), f"{item.duration_min} min", format_choice(item.level)]
@@ -89,16 +62,16 @@ def select_options(model: type[Content]) -> Select[Any]:
 
 async def search_options(database: AsyncSession, kind: LookupKind, query: str) -> list[Option]:
     """Return the closest matches that are not retired, or the newest rows for an empty `query`."""
-    model, search_text = LOOKUP_SOURCES[kind]
+    model, name_column = LOOKUP_SOURCES[kind]
     statement = (
         select_options(model)
-        .where(build_match_condition(search_text, query))
-        .order_by(func.similarity(search_text, normalize_query(query)).desc(), model.id.desc())
+        .where(build_match_condition(SEARCH_TEXTS[model], query))
+        .order_by(func.similarity(name_column, normalize_query(query)).desc(), model.id.desc())
         .limit(MAX_OPTIONS)
     )
     if issubclass(model, PublishableModel):
         statement = statement.where(model.status != PublicationStatus.RETIRED)
-    return [describe_option(item) for item in await database.scalars(statement)]
+    return [build_option(item) for item in await database.scalars(statement)]
 
 
 def find_lookup_fields(fields: Iterable[Field]) -> Iterator[LookupField]:
@@ -121,5 +94,5 @@ async def load_selected_labels(
     for kind, ids in ids_by_kind.items():
         model, _ = LOOKUP_SOURCES[kind]
         for item in await database.scalars(select_options(model).where(model.id.in_(ids))):
-            labels[kind, item.id] = describe_option(item).text
+            labels[kind, item.id] = build_option(item).text
     return labels

@@ -2,8 +2,13 @@
 
 import re
 import unicodedata
+from datetime import datetime
 from fractions import Fraction
 from math import isclose
+
+from pydantic import TypeAdapter
+
+from ritma.core.schemas import Timestamp
 
 Chapter = dict[str, str | int]
 
@@ -18,6 +23,7 @@ CHAPTER_PATTERN = re.compile(
 )
 LIST_MARKER_PATTERN = re.compile(r"^(\d{1,2}[.)]|[-*•])\s+")
 INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00\u200b\ufeff]")
+TIMESTAMP_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Timestamp)
 
 
 def normalize_text(text: str | None) -> str:
@@ -52,6 +58,13 @@ def format_number(value: float) -> str:
     if isclose(whole + remainder, value):
         return f"{whole} {remainder}" if whole else str(remainder)
     return f"{value:.4f}"
+
+
+def parse_timestamp(text: str) -> datetime:
+    try:
+        return TIMESTAMP_ADAPTER.validate_python(text)
+    except ValueError:
+        raise ValueError("Choose a date and time.") from None
 
 
 def parse_lines(text: str) -> list[str]:

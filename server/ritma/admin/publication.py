@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 
 from sqladmin import ModelValidationError
 
-from ritma.admin.references import join_names
+from ritma.admin.content import join_names
 from ritma.core.publishing import PublicationStatus, PublishableModel
 
 RELEASED_STATUSES = (PublicationStatus.PUBLISHED, PublicationStatus.RETIRED)
@@ -49,25 +49,27 @@ def find_reference_problems(
     item: PublishableModel,
     *,
     parts: Sequence[PublishableModel],
-    approved_parts: Sequence[PublishableModel],
+    existing_parts: Sequence[PublishableModel],
     parents: Sequence[PublishableModel],
 ) -> list[str]:
     """Return the conflicts between the status of `item` and those of its parts and parents.
 
-    `approved_parts` were already published with `item`. They can stay after they are retired.
+    `existing_parts` were already published with `item`. They can stay after they are retired.
     """
-    late_parts = [part for part in parts if not is_released_in_time(part, item)]
-    early_parents = [parent for parent in parents if not is_released_in_time(item, parent)]
+    unreleased_parts = [part for part in parts if not is_released_in_time(part, item)]
+    blocked_parents = [parent for parent in parents if not is_released_in_time(item, parent)]
     retired_parts = [
         part
         for part in parts
-        if part.status == PublicationStatus.RETIRED and part not in approved_parts
+        if part.status == PublicationStatus.RETIRED and part not in existing_parts
     ]
     problems = []
-    if late_parts:
-        problems.append(f"{join_names(late_parts)} must be published by the time this goes live.")
+    if unreleased_parts:
+        problems.append(
+            f"{join_names(unreleased_parts)} must be published by the time this goes live."
+        )
     if retired_parts and item.status != PublicationStatus.DRAFT:
         problems.append(f"Replace what has been retired: {join_names(retired_parts)}.")
-    if early_parents:
-        problems.append(f"This must go live no later than {join_names(early_parents)}.")
+    if blocked_parents:
+        problems.append(f"This must go live no later than {join_names(blocked_parents)}.")
     return problems

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from sqlalchemy import SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ritma.admin.lookups import Content, get_item_name
+from ritma.admin.content import Content
 from ritma.catalogue.models import ClassModel, CoachModel, ProgramModel, ProgramSessionModel
 from ritma.core.publishing import PublishableModel
 from ritma.nutrition.models import (
@@ -16,8 +16,6 @@ from ritma.nutrition.models import (
     RecipeIngredientModel,
     RecipeModel,
 )
-
-MAX_NAMED_ITEMS = 3
 
 
 @dataclass(frozen=True)
@@ -43,12 +41,6 @@ REFERENCES = (
 )
 REFERENCES_BY_PARENT = {reference.parent_model: reference for reference in REFERENCES}
 REFERENCES_BY_PART = {reference.part_model: reference for reference in REFERENCES}
-
-
-def join_names(items: Sequence[Content]) -> str:
-    names = ", ".join(f"“{get_item_name(item)}”" for item in items[:MAX_NAMED_ITEMS])
-    remaining_count = len(items) - MAX_NAMED_ITEMS
-    return f"{names} and {remaining_count} more" if remaining_count > 0 else names
 
 
 async def load_parents(database: AsyncSession, part: Content) -> Sequence[PublishableModel]:

@@ -31,6 +31,16 @@ def draft_class(content):
     return content.create_class(status="draft", video_key=None, image_key=None, duration_min=0)
 
 
+@pytest.fixture
+def rice(content):
+    return content.create_ingredient("Rice")
+
+
+@pytest.fixture
+def recipe(content, rice):
+    return content.create_recipe([(rice, 200, "g")])
+
+
 @pytest.fixture(scope="session")
 def short_video(tmp_path_factory):
     path = tmp_path_factory.mktemp("clips") / "short.mp4"

@@ -59,6 +59,10 @@ def submit_login(client, email=EMAIL, password=PASSWORD):
     return submit_form(client, "/admin/login", {"email": email, "password": password})
 
 
+def is_signed_in(client):
+    return client.get("/admin/").url.path == "/admin/"
+
+
 class Editor:
     """Uses the back office as a browser does: it opens a form, changes fields and submits it."""
 

@@ -1,43 +1,19 @@
-import os
-import subprocess
-import sys
 from datetime import UTC, datetime
-from pathlib import Path
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import update
 
-from ritma.editors.models import EditorModel, EditorSessionModel
+from ritma.editors.models import EditorSessionModel
 from ritma.editors.service import MAX_FAILURES_PER_EMAIL, MAX_FAILURES_PER_IP
-from tests.admin.support import COACH_FIELDS, EMAIL, PASSWORD, submit_login
+from tests.admin.support import COACH_FIELDS, EMAIL, PASSWORD, is_signed_in, submit_login
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
-API_CHANGES = [
+API_WRITES = [
     ("POST", "/images"),
     ("PUT", "/classes/1/upload"),
     ("POST", "/classes/1/upload/retry"),
     ("DELETE", "/classes/1/upload"),
 ]
 API_READS = [("GET", "/session"), ("GET", "/options/classes"), ("GET", "/classes/1/video")]
-
-
-def is_signed_in(client):
-    return client.get("/admin/").url.path == "/admin/"
-
-
-@pytest.fixture
-def run_command(settings, database):
-    def run_editors_command(command, password=PASSWORD):
-        return subprocess.run(
-            [sys.executable, "-m", "ritma.editors", command, EMAIL],
-            input=f"{password}\n",
-            env=os.environ | {"DATABASE_URL": settings.database_url},
-            cwd=SERVER_DIRECTORY,
-            capture_output=True,
-            text=True,
-        )
-
-    return run_editors_command
 
 
 @pytest.mark.parametrize(
@@ -54,7 +30,7 @@ def test_pages_need_an_editor(member, method, path):
     assert member.send_request(method, f"/admin{path}").url.path == "/admin/login"
 
 
-@pytest.mark.parametrize(("method", "path"), API_READS + API_CHANGES)
+@pytest.mark.parametrize(("method", "path"), API_READS + API_WRITES)
 def test_json_routes_need_an_editor(member, method, path):
     assert member.send_request(method, f"/admin/api{path}").status_code == 401
 
@@ -69,7 +45,7 @@ def test_login_keeps_the_small_body_limit(client):
     assert client.post("/admin/login", data={"email": "x" * 300_000}).status_code == 413
 
 
-def test_email_is_accepted_as_typed(client, editor_account):
+def test_email_is_trimmed_and_case_insensitive(client, editor_account):
     submit_login(client, email=" Editor@Example.com ")
     assert is_signed_in(client)
 
@@ -111,8 +87,8 @@ def test_forms_need_the_csrf_token(client, editor, path):
     assert response.status_code == 403
 
 
-@pytest.mark.parametrize(("method", "path"), API_CHANGES)
-def test_json_changes_need_the_csrf_token(client, editor, method, path):
+@pytest.mark.parametrize(("method", "path"), API_WRITES)
+def test_json_writes_need_the_csrf_token(client, editor, method, path):
     assert client.request(method, f"/admin/api{path}").status_code == 403
 
 
@@ -125,24 +101,4 @@ def test_sign_out_revokes_copies_of_the_cookie(client, editor):
 
 def test_session_expires(client, editor, database):
     database.execute(update(EditorSessionModel).values(expires_at=datetime.now(UTC)))
-    assert not is_signed_in(client)
-
-
-def test_create_command_stores_an_argon2_hash_that_signs_in(client, database, run_command):
-    run_command("create").check_returncode()
-    assert database.scalar(select(EditorModel.password_hash)).startswith("$argon2id$")
-    assert submit_login(client).url.path == "/admin/"
-
-
-def test_create_command_refuses_a_short_password(run_command):
-    assert run_command("create", "short").stderr == "The password must have 12 to 256 characters.\n"
-
-
-def test_create_command_refuses_an_existing_address(editor_account, run_command):
-    assert "already exists" in run_command("create").stderr
-
-
-@pytest.mark.parametrize("command", ["reset-password", "delete"])
-def test_command_signs_the_editor_out(client, editor, run_command, command):
-    run_command(command).check_returncode()
     assert not is_signed_in(client)

@@ -12,7 +12,7 @@ from ritma.admin.parsing import (
 
 
 @pytest.mark.parametrize("text", ["1.5", "1,5", " 1.50 ", "1 1/2", "1½", "1 ½", "3/2"])
-def test_number_is_read_as_people_write_it(text):
+def test_decimals_and_fractions_are_parsed(text):
     assert parse_number(text) == 1.5
 
 
@@ -29,7 +29,7 @@ def test_other_text_is_not_a_number(text):
 
 
 @given(st.fractions(min_value=0, max_value=10_000, max_denominator=1000).map(float))
-def test_formatted_number_is_read_back(value):
+def test_formatted_number_round_trips(value):
     assert parse_number(format_number(value)) == pytest.approx(value, abs=0.0001)
 
 
@@ -40,7 +40,7 @@ def test_a_third_is_shown_as_a_fraction():
 @pytest.mark.parametrize(
     "line", ["5:30 Flow", "05:30 – Flow", "0:05:30\tFlow", "[5:30] Flow", "2. 5:30\u00a0Flow "]
 )
-def test_chapter_is_read_as_people_write_it(line):
+def test_common_chapter_formats_are_parsed(line):
     assert parse_chapters(line) == [{"title": "Flow", "start_seconds": 330}]
 
 
@@ -50,7 +50,7 @@ def test_chapters_are_sorted_by_start_time():
 
 
 @pytest.mark.parametrize("line", ["Flow", "5:30", "5:75 Flow", "5.30 Flow", "0:05:30"])
-def test_unreadable_chapter_is_quoted(line):
+def test_error_quotes_a_malformed_chapter(line):
     with pytest.raises(ValueError, match=f"“{line}”"):
         parse_chapters(line)
 

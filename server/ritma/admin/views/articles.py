@@ -1,6 +1,7 @@
 from typing import ClassVar
 
-from ritma.admin.fields import PublishableForm, create_image_field, create_text_field
+from ritma.admin.fields import create_image_field, create_text_field
+from ritma.admin.forms import PublishableForm
 from ritma.admin.views.publishable import PublishableView
 from ritma.nutrition.models import ArticleModel
 
@@ -26,5 +27,4 @@ class ArticleView(PublishableView[ArticleModel], model=ArticleModel):
     form = ArticleForm
     create_template = edit_template = "forms/article.html"
     column_list = ("topic", "author_role")
-    column_searchable_list = (ArticleModel.title, ArticleModel.topic, ArticleModel.author_role)
     publication_requirements: ClassVar = {"image_key": "Add a cover before publishing."}

@@ -4,16 +4,17 @@ from enum import StrEnum
 from typing import Any, ClassVar, Generic, TypeVar, cast
 
 from sqladmin import Flash, ModelValidationError, ModelView, expose
-from sqlalchemy import ColumnElement, Select, exists, func, select
+from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
+from ritma.admin.content import Content, get_item_name, join_names, parse_id
 from ritma.admin.fields import format_choice
-from ritma.admin.lookups import Content, build_match_condition, get_item_name, parse_id
-from ritma.admin.references import join_names, load_parents
+from ritma.admin.references import load_parents
+from ritma.admin.search import SEARCH_TEXTS, build_match_condition
 from ritma.admin.transactions import begin_transaction
 
 Item = TypeVar("Item", bound=Content)
@@ -59,11 +60,11 @@ class ContentView(ModelView, Generic[Item]):
     def form_edit_query(self, request: Request) -> Select[Any]:
         return self.select_item(request.path_params["pk"])
 
+    # SQLAdmin's edit route also runs this query, whose default raises for a malformed id.
     details_query = form_edit_query
 
     def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        search_text = func.concat_ws(" ", *self.column_searchable_list)
-        return stmt.where(build_match_condition(search_text, term))
+        return stmt.where(build_match_condition(SEARCH_TEXTS[self.model], term))
 
     async def get_form_data_for_edit(self, obj: Item) -> FormValues:
         form_class = await self.scaffold_form()

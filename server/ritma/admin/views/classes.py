@@ -8,30 +8,18 @@ from ritma.admin.fields import (
     CHOICE_REQUIRED,
     CheckboxListField,
     ParsedField,
-    PublishableForm,
     create_image_field,
-    create_select_field,
-    create_text_field,
     list_choices,
 )
+from ritma.admin.forms import WorkoutForm
 from ritma.admin.lookups import LookupField
 from ritma.admin.parsing import format_chapters, parse_chapters
 from ritma.admin.views.publishable import PublishableView
-from ritma.catalogue.enums import Discipline, Equipment, Level, Place
+from ritma.catalogue.enums import Equipment
 from ritma.catalogue.models import ClassModel
 from ritma.transcoding.duration import find_duration_problem
 from ritma.transcoding.files import build_deletion_request
 from ritma.transcoding.uploads import discard_upload
-
-
-class WorkoutForm(PublishableForm):
-    """The fields that classes and programs share."""
-
-    title = create_text_field("Title", max_length=120)
-    description = create_text_field("Description", max_length=2000, rows=4)
-    discipline_id = create_select_field("Discipline", list_choices(Discipline))
-    level = create_select_field("Level", list_choices(Level))
-    place = create_select_field("Place", list_choices(Place))
 
 
 class ClassForm(WorkoutForm):
@@ -62,7 +50,6 @@ class ClassView(PublishableView[ClassModel], model=ClassModel):
     form = ClassForm
     create_template = edit_template = "forms/class.html"
     column_list = ("coach", "discipline_id", "level", "duration_min")
-    column_searchable_list = (ClassModel.search_text, ClassModel.level, ClassModel.place)
     publication_requirements: ClassVar = {
         "video_key": "A class can be published once its video is ready. Save it as a draft for now."
     }

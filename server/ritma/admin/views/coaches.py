@@ -4,12 +4,12 @@ from wtforms.validators import DataRequired
 
 from ritma.admin.fields import (
     CheckboxListField,
-    PublishableForm,
     create_image_field,
     create_number_field,
     create_text_field,
     list_choices,
 )
+from ritma.admin.forms import PublishableForm
 from ritma.admin.views.publishable import PublishableView
 from ritma.catalogue.enums import Discipline
 from ritma.catalogue.models import CoachModel
@@ -34,5 +34,4 @@ class CoachView(PublishableView[CoachModel], model=CoachModel):
     form = CoachForm
     create_template = edit_template = "forms/coach.html"
     column_list = ("disciplines", "years_teaching")
-    column_searchable_list = (CoachModel.display_name, CoachModel.disciplines)
     publication_requirements: ClassVar = {"image_key": "Add a portrait before publishing."}

@@ -53,7 +53,6 @@ class IngredientView(ContentView[IngredientModel], model=IngredientModel):
     create_template = edit_template = "forms/ingredient.html"
     column_list = ("aisle", "kcal", "protein_g")
     column_default_sort = "name"
-    column_searchable_list = (IngredientModel.name, IngredientModel.plural_name)
 
     async def write_values(
         self, database: AsyncSession, item: IngredientModel, values: FormValues

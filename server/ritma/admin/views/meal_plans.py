@@ -1,15 +1,16 @@
 from calendar import MONDAY, day_name
 from datetime import timedelta
-from typing import Any
+from typing import Any, ClassVar
 
 from sqladmin import ModelValidationError
-from sqlalchemy import Select, func
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import DateField, FieldList, Form, FormField, ValidationError
 from wtforms.validators import DataRequired
 
-from ritma.admin.fields import PublishableForm
-from ritma.admin.lookups import LookupField, build_match_condition
+from ritma.admin.forms import PublishableForm
+from ritma.admin.lookups import LookupField
+from ritma.admin.search import SEARCH_TEXTS, build_match_condition
 from ritma.admin.views.base import FormValues
 from ritma.admin.views.publishable import PublishableView
 from ritma.nutrition.enums import MealSlot
@@ -45,14 +46,12 @@ class MealPlanView(PublishableView[MealPlanModel], model=MealPlanModel):
     form = MealPlanForm
     child_collection = "meals"
     create_template = edit_template = "forms/meal_plan.html"
+    column_default_sort: ClassVar = [("week_start", True)]
 
     def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        week_start = MealPlanModel.week_start
-        date_text = func.concat_ws(" ", "Week of", week_start, func.to_char(week_start, "Month"))
+        matches_week = build_match_condition(SEARCH_TEXTS[MealPlanModel], term)
         has_recipe = MealModel.recipe.has(build_match_condition(RecipeModel.title, term))
-        return stmt.where(
-            build_match_condition(date_text, term) | MealPlanModel.meals.any(has_recipe)
-        )
+        return stmt.where(matches_week | MealPlanModel.meals.any(has_recipe))
 
     async def get_form_data_for_edit(self, obj: MealPlanModel) -> FormValues:
         days: list[FormValues] = [{} for _ in DAY_NAMES]

@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import Form, SelectField
 
 from ritma.admin.fields import CHOICE_REQUIRED, RowListField, create_image_field
+from ritma.admin.forms import WorkoutForm
 from ritma.admin.lookups import LookupField
 from ritma.admin.views.base import FormValues
-from ritma.admin.views.classes import WorkoutForm
 from ritma.admin.views.publishable import PublishableView
 from ritma.catalogue.models import (
     MAX_PROGRAM_WEEKS,
@@ -52,7 +52,6 @@ class ProgramView(PublishableView[ProgramModel], model=ProgramModel):
     child_collection = "sessions"
     create_template = edit_template = "forms/program.html"
     column_list = ("discipline_id", "level", "place")
-    column_searchable_list = (ProgramModel.title, ProgramModel.discipline_id, ProgramModel.place)
     publication_requirements: ClassVar = {
         "image_key": "Add a cover before publishing.",
         "sessions": "Add at least one session before publishing.",

@@ -48,7 +48,7 @@ class PublishableView(ContentView[Item]):
     async def save_item(self, database: AsyncSession, item: Item, values: FormValues) -> None:
         status, scheduled_time = values.pop("status"), values.pop("published_at")
         was_draft = item.status in (None, PublicationStatus.DRAFT)
-        approved_parts = [] if was_draft else await lock_parts(database, item)
+        existing_parts = [] if was_draft else await lock_parts(database, item)
         await self.write_values(database, item, values)
         parts = await lock_parts(database, item)
         parents = await load_parents(database, item)
@@ -56,7 +56,7 @@ class PublishableView(ContentView[Item]):
         change_status(item, status, scheduled_time)
         problems = [] if status == PublicationStatus.DRAFT else self.find_publication_problems(item)
         problems += find_reference_problems(
-            item, parts=parts, approved_parts=approved_parts, parents=parents
+            item, parts=parts, existing_parts=existing_parts, parents=parents
         )
         if problems:
             raise ModelValidationError(*problems)

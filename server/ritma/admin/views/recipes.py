@@ -8,12 +8,12 @@ from wtforms.widgets import TextArea
 from ritma.admin.fields import (
     CHOICE_REQUIRED,
     ParsedField,
-    PublishableForm,
     RowListField,
     create_image_field,
     create_number_field,
     create_text_field,
 )
+from ritma.admin.forms import PublishableForm
 from ritma.admin.lookups import LookupField
 from ritma.admin.parsing import parse_lines
 from ritma.admin.views.base import FormValues
@@ -60,7 +60,6 @@ class RecipeView(PublishableView[RecipeModel], model=RecipeModel):
     child_collection = "ingredients"
     create_template = edit_template = "forms/recipe.html"
     column_list = ("diet_tags", "duration_min", "kcal")
-    column_searchable_list = (RecipeModel.search_text,)
     publication_requirements: ClassVar = {
         "image_key": "Add a picture before publishing.",
         "ingredients": "Add the ingredients before publishing.",
