@@ -1,13 +1,13 @@
 const projectDefaults = {
+  clearMocks: true,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
-    // The entries that Metro uses. Worklets in the CommonJS builds do not compile correctly.
+    // The entry that Metro uses. Worklets in the CommonJS build do not compile correctly.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   modulePathIgnorePatterns: ['<rootDir>/(server|dist|.cache)/'],
   transformIgnorePatterns: [
@@ -16,6 +16,7 @@ const projectDefaults = {
 };
 
 module.exports = {
+  // With an empty cache, a file's first test also waits for Babel to transform lazy imports.
   testTimeout: 120_000,
   projects: [
     {

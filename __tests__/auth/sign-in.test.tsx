@@ -1,8 +1,9 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { apiMock, listRequestBodies, mockSnapshot, SYNC_URL } from '@/__tests__/support/api-mock';
 import { buildSnapshot } from '@/__tests__/support/builders';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
 import { createTestServices } from '@/__tests__/support/services';
 import { App } from '@/app/app';
 import { useFakeNotifier } from '@/dev/fakeNotifier';
@@ -13,12 +14,12 @@ const LINK = 'https://api.ritma.test/sign-in?language=en&token=abc-123';
 
 async function renderApp(services = createTestServices()) {
   render(<App services={services} />);
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime();
 }
 
 async function submitEmail(email) {
   await userEvent.paste(await screen.findByLabelText('Email address'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Email me a sign-in link' }));
+  await pressButton('Email me a sign-in link');
 }
 
 async function requestLink(email = 'hannah@example.com') {
@@ -34,13 +35,13 @@ async function openLinkWhileRunning(url) {
 
 function serveProfile(changes) {
   const profile = { ...buildSnapshot().profile, ...changes };
-  apiMock.onGet(/^\/sync/).reply(200, buildSnapshot({ profile }));
+  mockSnapshot(buildSnapshot({ profile }));
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   clearLinkAttempt();
-  Linking.addEventListener.mockClear().mockReturnValue({ remove: jest.fn() });
+  Linking.addEventListener.mockReturnValue({ remove: jest.fn() });
   Linking.getInitialURL.mockResolvedValue(null);
   apiMock.onPost('/auth/email-link').reply(204);
   apiMock.onPost('/auth/email-link/verify').reply(200, { token: 'token', userId: 'hannah' });
@@ -74,8 +75,8 @@ it('shows a retry message after a timeout', async () => {
 
 it('lets her resend the link after 30 seconds', async () => {
   await requestLink();
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
-  await userEvent.press(screen.getByRole('button', { name: 'Send it again' }));
+  await advanceTime(30_000);
+  await pressButton('Send it again');
   expect(listRequestBodies('post', '/auth/email-link')).toHaveLength(2);
 });
 
@@ -123,7 +124,7 @@ describe('when the server ends the session', () => {
     await screen.findByText('No plan yet');
     services.downloadStorage.deleteAccountFiles = jest.fn(async () => {});
     useFakeNotifier.setState({ calls: [] });
-    apiMock.onGet(/^\/sync/).reply(401);
+    apiMock.onGet(SYNC_URL).reply(401);
     await act(async () => useSession.getState().account.syncLoop.syncInBackground());
   });
 

@@ -1,8 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { PaywallScreen } from '@/app/billing/paywall-screen';
 import { SLOW_NOTICE_DELAY_MS } from '@/components/billing/slow-store-notice';
@@ -17,12 +18,8 @@ async function renderPaywall({ entitlement = noEntitlement, params = undefined }
     snapshot: buildSnapshot({ entitlement }),
     params,
   });
-  await act(() => jest.advanceTimersByTimeAsync(1));
+  await advanceTime(1);
   return result;
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(() => useFakeStore.setState(useFakeStore.getInitialState()));
@@ -87,7 +84,7 @@ it('says that the store is slow only after a delay', async () => {
   useFakeStore.setState({ fault: 'slow' });
   await renderPaywall();
   expect(screen.queryByText(/still waiting/)).not.toBeOnTheScreen();
-  await act(() => jest.advanceTimersByTimeAsync(SLOW_NOTICE_DELAY_MS));
+  await advanceTime(SLOW_NOTICE_DELAY_MS);
   expect(screen.getByText(/still waiting/)).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '@/__tests__/support/api-mock';
+import { apiMock, mockSnapshot } from '@/__tests__/support/api-mock';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { approvePendingPurchase, useFakeStore } from '@/dev/fakeBilling';
@@ -25,7 +25,7 @@ async function launchApp({ isPaid = true, status = 'none' } = {}) {
 function acceptReceipts() {
   apiMock.onPost('/billing/purchases').reply(() => {
     apiMock.resetHandlers();
-    apiMock.onGet(/^\/sync/).reply(200, buildSnapshot());
+    mockSnapshot(buildSnapshot());
     return [200, buildEntitlement()];
   });
 }

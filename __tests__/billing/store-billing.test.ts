@@ -1,8 +1,7 @@
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
 import { buildEntitlement } from '@/__tests__/support/builders';
-import { restoreSession, startSession } from '@/lib/auth/session';
+import { signIn } from '@/__tests__/support/session';
 import { StoreError } from '@/lib/services/billing';
-import { plainTokenStorage } from '@/lib/services/plain-token-storage';
 import { createStoreBilling } from '@/lib/services/store-billing';
 
 const PRODUCT_ID = 'app.ritma.quarterly';
@@ -33,8 +32,7 @@ beforeEach(async () => {
   };
   billing = createStoreBilling(storeModule);
   apiMock.onPost('/billing/purchases').reply(200, entitlement);
-  await restoreSession({ apiUrl: '', tokenStorage: plainTokenStorage });
-  await startSession({ token: 'token', userId: 'hannah' });
+  await signIn();
 });
 
 describe('getOffers', () => {

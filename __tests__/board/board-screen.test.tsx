@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import {
   buildClass,
@@ -8,6 +8,7 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { BoardScreen } from '@/app/board/board-screen';
 
@@ -20,7 +21,7 @@ function renderBoard(sessions, overrides = {}) {
 
 it('leads to the questionnaire when she has no plan', async () => {
   const { onNavigate } = await renderScreen(BoardScreen);
-  await userEvent.press(screen.getByRole('button', { name: 'Create my plan' }));
+  await pressButton('Create my plan');
   expect(onNavigate).toHaveBeenCalledWith('Questionnaire', undefined);
 });
 
@@ -56,7 +57,7 @@ it('shows the day that is selected in the week strip', async () => {
 it('follows the date past midnight', async () => {
   await renderBoard([buildSession('a', '2027-01-12')]);
   jest.setSystemTime(new Date('2027-01-12T00:00:00'));
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  await advanceTime(15_000);
   expect(screen.getByText('Today at 18:30')).toBeOnTheScreen();
 });
 
@@ -69,6 +70,6 @@ it('shows a banner while offline', async () => {
 it('opens the Paywall when a visitor opens a session’s options', async () => {
   const entitlement = buildEntitlement({ status: 'none' });
   const { onNavigate } = await renderBoard([buildSession('a', TODAY)], { entitlement });
-  await userEvent.press(screen.getByRole('button', { name: /Options for/ }));
+  await pressButton(/Options for/);
   expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
 });

@@ -5,8 +5,6 @@ import { scrubEvent, scrubText } from '@/lib/crashes/scrubbing';
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 
-beforeEach(() => jest.clearAllMocks());
-
 it.each([
   ['No account for hannah.reid+gym@example.co.uk.', 'No account for [email].'],
   ['Authorization: Bearer abc.def-ghi', 'Authorization: [token]'],

@@ -1,17 +1,14 @@
-import { apiMock } from '@/__tests__/support/api-mock';
+import { apiMock, mockSnapshot } from '@/__tests__/support/api-mock';
 import { buildSnapshot } from '@/__tests__/support/builders';
-import { restoreSession, startSession, useSession } from '@/lib/auth/session';
+import { signIn } from '@/__tests__/support/session';
 import { reloadMemberData } from '@/lib/crashes/data-reload';
-import { plainTokenStorage } from '@/lib/services/plain-token-storage';
 
 let account;
 
 beforeEach(async () => {
-  apiMock.onGet(/^\/sync/).reply(200, buildSnapshot());
+  mockSnapshot(buildSnapshot());
   apiMock.onPatch('/profile').reply(200, buildSnapshot().profile);
-  await restoreSession({ apiUrl: '', tokenStorage: plainTokenStorage });
-  await startSession({ token: 'token', userId: 'hannah' });
-  account = useSession.getState().account;
+  account = await signIn();
 });
 
 it('drops a damaged operation and sends the one after it', async () => {

@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
 import { buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ErrorBoundary } from '@/components/crashes/error-boundary';
 import { Text } from '@/components/ui/text';
@@ -20,10 +21,6 @@ function GuardedLogCount() {
       <LogCount />
     </ErrorBoundary>
   );
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 /** Renders with a damaged snapshot on the device and an intact one on the server. */

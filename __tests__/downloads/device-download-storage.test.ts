@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { createPendingPromise } from '@/__tests__/support/promises';
 import { deviceDownloadStorage as storage } from '@/lib/services/device-download-storage';
 import { excludeFromBackup } from '@/modules/backup-exclusion';
 
@@ -38,8 +39,6 @@ function listFileNames(userId = 'hannah') {
   return directory.exists ? directory.list().map(({ name }) => name) : [];
 }
 
-const neverSettle = () => new Promise(() => {});
-
 beforeEach(async () => {
   jest.restoreAllMocks();
   await storage.deleteAccountFiles('hannah');
@@ -64,7 +63,7 @@ describe('downloadFile', () => {
   });
 
   it('offers no file while the transfer is incomplete', async () => {
-    mockDownloadTask(4, neverSettle);
+    mockDownloadTask(4, createPendingPromise);
     void startDownload();
     expect(listFileNames()).toEqual(['1.mp4.part']);
     expect(await storage.findFileUri(LOCAL_PATH)).toBeNull();
@@ -83,7 +82,7 @@ describe('downloadFile', () => {
   });
 
   it('rejects on abort, even if the task never settles', async () => {
-    mockDownloadTask(4, neverSettle);
+    mockDownloadTask(4, createPendingPromise);
     const controller = new AbortController();
     const download = startDownload({ signal: controller.signal });
     controller.abort();
@@ -92,7 +91,7 @@ describe('downloadFile', () => {
   });
 
   it('replaces the partial file of an earlier attempt', async () => {
-    mockDownloadTask(4, neverSettle);
+    mockDownloadTask(4, createPendingPromise);
     void startDownload();
     mockDownloadTask(VIDEO_BYTES);
     await startDownload();

@@ -2,12 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildClass, buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
-import {
-  advanceTime,
-  mockPlayableClass,
-  pressButton,
-  storeReadyDownload,
-} from '@/__tests__/support/playback';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass, storeReadyDownload } from '@/__tests__/support/playback';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { DownloadAction } from '@/components/downloads/download-action';
 import { DownloadWeekButton } from '@/components/downloads/download-week-button';

@@ -3,7 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { apiMock } from '@/__tests__/support/api-mock';
 import { createFakeDownloadStorage } from '@/__tests__/support/fake-download-storage';
-import { advanceTime, DOWNLOADS_KEY, mockPlayableClass } from '@/__tests__/support/playback';
+import { advanceTime } from '@/__tests__/support/interactions';
+import { DOWNLOADS_KEY, mockPlayableClass } from '@/__tests__/support/playback';
 import { configureApi } from '@/lib/api/http';
 import { createDownloadQueue } from '@/lib/downloads/download-queue';
 import { BYTES_PER_MB } from '@/lib/downloads/sizes';

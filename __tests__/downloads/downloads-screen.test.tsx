@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
-import { mockPlayableClass, pressButton, storeReadyDownload } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass, storeReadyDownload } from '@/__tests__/support/playback';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { DownloadsScreen } from '@/app/downloads/downloads-screen';
 import { BYTES_PER_MB } from '@/lib/downloads/sizes';

@@ -1,5 +1,3 @@
-import '@/__tests__/support/flash-list-mock';
-
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildClass } from '@/__tests__/support/builders';
 import type { ClassItem, ProgramDetail } from '@/lib/api/generated';
@@ -45,8 +43,4 @@ export function mockClasses(getClasses: (parameters: string[]) => ClassItem[]) {
   apiMock
     .onGet(CLASS_COUNT_URL)
     .reply(({ url }) => [200, { count: getClasses(parseQuery(url)).length }]);
-}
-
-export function stallRequests(url: string | RegExp) {
-  apiMock.onGet(url).reply(() => new Promise(() => {}));
 }

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pilates, stallRequests } from '@/__tests__/explore/catalogue-mock';
+import { pilates } from '@/__tests__/explore/catalogue-mock';
 import { playForSeconds, startPlayback } from '@/__tests__/player/render-player';
 import { apiMock } from '@/__tests__/support/api-mock';
 import {
@@ -10,13 +10,13 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
 import {
-  advanceTime,
   buildPlayableClass,
   mockPlayableClass,
-  pressButton,
   storeReadyDownload,
 } from '@/__tests__/support/playback';
+import { createPendingPromise } from '@/__tests__/support/promises';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ClassDetailScreen } from '@/app/explore/class-detail-screen';
 
@@ -37,7 +37,7 @@ async function renderDetail(overrides = {}, options = {}) {
 
 describe('loading', () => {
   it('shows a class from her data before the server answers', async () => {
-    stallRequests('/classes/1');
+    apiMock.onGet('/classes/1').reply(createPendingPromise);
     await renderDetail();
     expect(screen.getByRole('heading', { name: pilates.title })).toBeOnTheScreen();
   });

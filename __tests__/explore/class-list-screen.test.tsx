@@ -1,14 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildPage,
   CLASS_LIST_URL,
   mockClasses,
   pilates,
-  stallRequests,
   yoga,
 } from '@/__tests__/explore/catalogue-mock';
 import { apiMock } from '@/__tests__/support/api-mock';
+import { pressButton } from '@/__tests__/support/interactions';
+import { createPendingPromise } from '@/__tests__/support/promises';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ClassListScreen } from '@/app/explore/class-list-screen';
 
@@ -20,7 +21,7 @@ function renderList() {
 }
 
 it('shows skeleton tiles while the first page loads', async () => {
-  stallRequests(CLASS_LIST_URL);
+  apiMock.onGet(CLASS_LIST_URL).reply(createPendingPromise);
   await renderList();
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -57,7 +58,7 @@ describe('when the next page fails', () => {
 
   it('loads the page on retry', async () => {
     apiMock.onGet(SECOND_PAGE_URL).reply(200, buildPage([yoga]));
-    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
     expect(await screen.findByText(yoga.title)).toBeOnTheScreen();
   });
 });

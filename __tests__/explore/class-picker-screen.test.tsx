@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { hiit, mockClasses, pilates, yoga } from '@/__tests__/explore/catalogue-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { ClassPickerScreen } from '@/app/explore/class-picker-screen';
 
@@ -19,7 +20,7 @@ function renderPicker(session = buildSession('a', TODAY)) {
 
 async function swapToClass({ title }) {
   await userEvent.press(await screen.findByText(title));
-  await userEvent.press(screen.getByRole('button', { name: 'Swap to this class' }));
+  await pressButton('Swap to this class');
 }
 
 it('replaces the session’s class and keeps its date', async () => {

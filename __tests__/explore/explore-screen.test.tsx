@@ -9,11 +9,12 @@ import {
   parseQuery,
   pilates,
   program,
-  stallRequests,
   yoga,
 } from '@/__tests__/explore/catalogue-mock';
 import { apiMock } from '@/__tests__/support/api-mock';
-import { pressButton, storeReadyDownload } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
+import { storeReadyDownload } from '@/__tests__/support/playback';
+import { createPendingPromise } from '@/__tests__/support/promises';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ExploreScreen } from '@/app/explore/explore-screen';
 
@@ -103,7 +104,7 @@ describe('search', () => {
 
   it('keeps the previous results while the next ones load', async () => {
     await renderExplore();
-    stallRequests(CLASS_LIST_URL);
+    apiMock.onGet(CLASS_LIST_URL).reply(createPendingPromise);
     await userEvent.type(screen.getByRole('searchbox'), 'yoga');
     await screen.findByText('Results');
     expect(screen.getByText(pilates.title)).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { pilates, yoga } from '@/__tests__/explore/catalogue-mock';
 import { buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { FavouritesScreen } from '@/app/explore/favourites-screen';
 
@@ -13,7 +14,7 @@ const snapshot = buildSnapshot({
 
 it('leads to Explore when she has no favourites', async () => {
   const { onNavigate } = await renderScreen(FavouritesScreen);
-  await userEvent.press(screen.getByRole('button', { name: 'Browse classes' }));
+  await pressButton('Browse classes');
   expect(onNavigate).toHaveBeenCalledWith('Explore', { screen: 'Home', pop: true });
 });
 

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import '@/__tests__/support/flash-list-mock';
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildClass, buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { HistoryScreen } from '@/app/history/history-screen';
 
@@ -37,7 +37,7 @@ it('describes the water chart to screen readers', async () => {
 
 it('opens one of her coaches', async () => {
   const { onNavigate } = await renderHistory();
-  await userEvent.press(screen.getByRole('button', { name: /Amara Okafor/ }));
+  await pressButton(/Amara Okafor/);
   expect(onNavigate).toHaveBeenCalledWith('Coach', { coachId: 1 });
 });
 
@@ -70,6 +70,6 @@ it('keeps recent classes listed when older ones cannot load', async () => {
 it('leads to Explore before her first class', async () => {
   const { onNavigate } = await renderScreen(HistoryScreen);
   await openClassesTab();
-  await userEvent.press(screen.getByRole('button', { name: 'Find a class' }));
+  await pressButton('Find a class');
   expect(onNavigate).toHaveBeenCalledWith('Explore', undefined);
 });

@@ -18,8 +18,6 @@ jest.mock('expo-apple-authentication', () => ({
 
 const provider = createDeviceIdentityProvider({ webClientId: 'web', iosClientId: 'ios' });
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('Apple', () => {
   it('receives the server’s nonce', async () => {
     signInAsync.mockResolvedValue({ identityToken: 'id-token', fullName: null });

@@ -1,6 +1,7 @@
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { pressButton } from '@/__tests__/support/interactions';
 import { createTestServices } from '@/__tests__/support/services';
 import { AppProviders } from '@/app/app-providers';
 import { ProviderButtons } from '@/components/auth/provider-buttons';
@@ -25,7 +26,7 @@ async function renderButtons({ isDisclaimerAccepted = true, ...providerOverrides
 }
 
 function pressProvider(name) {
-  return userEvent.press(screen.getByRole('button', { name: `Continue with ${name}` }));
+  return pressButton(`Continue with ${name}`);
 }
 
 beforeEach(() => {

@@ -5,8 +5,6 @@ import { ArticleBody } from '@/components/nutrition/article-body';
 
 const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
-beforeEach(() => openUrl.mockClear());
-
 it('shows raw HTML as text', () => {
   render(<ArticleBody markdown="<script>alert(1)</script>" />);
   expect(screen.getByText('<script>alert(1)</script>')).toBeOnTheScreen();

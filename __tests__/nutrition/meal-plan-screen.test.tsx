@@ -2,16 +2,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildMealPlan, buildRecipe, mockMealPlans } from '@/__tests__/nutrition/builders';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { MealPlanScreen } from '@/app/nutrition/meal-plan-screen';
 import { BoardMenuSection } from '@/components/nutrition/board-menu-section';
 
 const pilaf = buildRecipe();
 const soup = buildRecipe({ id: 2, title: 'Tomato Soup', kcal: 620, proteinG: 20 });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('totals the energy and protein of the day', async () => {
   const plan = buildMealPlan([pilaf, soup]);

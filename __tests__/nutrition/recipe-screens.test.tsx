@@ -4,6 +4,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildMealPlan, buildRecipe, mockMealPlans } from '@/__tests__/nutrition/builders';
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { NutritionScreen } from '@/app/nutrition/nutrition-screen';
 import { RecipeScreen } from '@/app/nutrition/recipe-screen';
@@ -23,7 +24,7 @@ describe('Recipe', () => {
 
   it('scales the ingredients with the servings', async () => {
     await renderRecipe();
-    await userEvent.press(screen.getByRole('button', { name: 'Fewer servings' }));
+    await pressButton('Fewer servings');
     expect(screen.getByText('300 g')).toBeOnTheScreen();
     expect(screen.getByText('¾')).toBeOnTheScreen();
   });
@@ -36,19 +37,19 @@ describe('Recipe', () => {
 
   it('adds the chosen servings to the shopping list', async () => {
     const { getMemberData } = await renderRecipe();
-    await userEvent.press(screen.getByRole('button', { name: 'More servings' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Add to shopping list' }));
+    await pressButton('More servings');
+    await pressButton('Add to shopping list');
     expect(getMemberData().shoppingItems.map(({ qty }) => qty)).toEqual([500, 1.25]);
     expect(screen.getByRole('button', { name: 'View shopping list' })).toBeOnTheScreen();
   });
 
   it('unchecks the ingredients when she adds a recipe that she has shopped for', async () => {
     const { account, getMemberData } = await renderRecipe();
-    await userEvent.press(screen.getByRole('button', { name: 'Add to shopping list' }));
+    await pressButton('Add to shopping list');
     const ids = getMemberData().shoppingItems.map(({ id }) => id);
     const check = { type: 'checkShoppingItems', operationId: 'check', ids, checked: true };
     await act(async () => account.syncLoop.queueOperation(check));
-    await userEvent.press(screen.getByRole('button', { name: 'Add to shopping list' }));
+    await pressButton('Add to shopping list');
     expect(getMemberData().shoppingItems.map(({ checked }) => checked)).toEqual([false, false]);
   });
 
@@ -73,7 +74,7 @@ describe('Recipes', () => {
   }
 
   async function searchRecipes(text: string) {
-    await userEvent.press(screen.getByRole('button', { name: 'Search recipes' }));
+    await pressButton('Search recipes');
     await userEvent.paste(screen.getByLabelText('Dish or ingredient'), text);
   }
 
@@ -90,7 +91,7 @@ describe('Recipes', () => {
     mockRecipes('/recipes?q=haggis', 0);
     await renderScreen(NutritionScreen);
     await searchRecipes(' haggis ');
-    await userEvent.press(await screen.findByRole('button', { name: 'Show all recipes' }));
+    await pressButton('Show all recipes');
     expect(await screen.findByText('216 recipes')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ConnectTvScreen } from '@/app/pairing/connect-tv-screen';
 
@@ -9,10 +10,6 @@ const INVALID_CODE = { code: 'tv_code_invalid', message: 'Code not valid' };
 const LOCKED = { code: 'tv_pairing_locked', message: 'Too many wrong codes.' };
 
 const getCodeField = () => screen.getByLabelText('TV code');
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitCode(code) {
   await renderScreen(ConnectTvScreen);
@@ -81,7 +78,7 @@ it('counts down the rest of an earlier lock', async () => {
   apiMock.onPost(APPROVE_PATH).reply(429, LOCKED, { 'retry-after': '130' });
   await submitCode('K7M4QX');
   await screen.findByText('Too many wrong codes');
-  await act(() => jest.advanceTimersByTimeAsync(10_250));
+  await advanceTime(10_250);
   expect(screen.getByText('Try again in 02:00')).toBeOnTheScreen();
 });
 
@@ -89,7 +86,7 @@ it('allows entry again when the lock ends', async () => {
   apiMock.onPost(APPROVE_PATH).reply(429, LOCKED, { 'retry-after': '3' });
   await submitCode('K7M4QX');
   await screen.findByText('Too many wrong codes');
-  await act(() => jest.advanceTimersByTimeAsync(4000));
+  await advanceTime(4000);
   expect(screen.getByRole('button', { name: 'Connect TV' })).toBeEnabled();
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
+import { pressButtons } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { EditScheduleScreen } from '@/app/plan/edit-schedule-screen';
 import { PlanScreen } from '@/app/plan/plan-screen';
@@ -14,10 +15,6 @@ import { usePlanAdvancement } from '@/hooks/use-plan-advancement';
 const plan = buildPlan([buildSession('a', TODAY), buildSession('b', '2027-01-13')]);
 const snapshot = buildSnapshot({ plan });
 const visitorEntitlement = buildEntitlement({ status: 'none' });
-
-async function pressButtons(...names) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Plan', () => {
   it('moves a session to a free day without asking', async () => {

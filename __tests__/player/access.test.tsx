@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { playForSeconds, renderLauncher, startPlayback } from '@/__tests__/player/render-player';
-import { apiMock } from '@/__tests__/support/api-mock';
+import { apiMock, mockSnapshot, SYNC_URL } from '@/__tests__/support/api-mock';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
 import { activePlayers } from '@/__tests__/support/expo-video-mock';
-import { mockPlayableClass, pressButton, storeReadyDownload } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass, storeReadyDownload } from '@/__tests__/support/playback';
 
-const SYNC_PATH = /^\/sync/;
 const expiredSnapshot = buildSnapshot({ entitlement: buildEntitlement({ status: 'expired' }) });
 
 /** Renders with a ready download, `dayCount` days after the last entitlement check. */
@@ -15,7 +15,7 @@ async function renderAfterOfflineDays(dayCount) {
   const result = await renderLauncher({
     services: { downloadStorage: await storeReadyDownload() },
   });
-  apiMock.onGet(SYNC_PATH).timeout();
+  apiMock.onGet(SYNC_URL).timeout();
   jest.setSystemTime(addDays(Date.now(), dayCount));
   return result;
 }
@@ -37,13 +37,13 @@ describe('the 7-day rule', () => {
 
   it('plays after 8 days if the server confirms the entitlement', async () => {
     await renderAfterOfflineDays(8);
-    apiMock.onGet(SYNC_PATH).reply(200, buildSnapshot());
+    mockSnapshot(buildSnapshot());
     expect((await startPlayback()).playing).toBe(true);
   });
 
   it('opens the Paywall after 8 days if the server answers "expired"', async () => {
     const { onNavigate } = await renderAfterOfflineDays(8);
-    apiMock.onGet(SYNC_PATH).reply(200, expiredSnapshot);
+    mockSnapshot(expiredSnapshot);
     await pressButton('Start class');
     expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
   });
@@ -61,7 +61,7 @@ describe('an expired entitlement', () => {
   it('is discovered when the server withholds the video', async () => {
     mockPlayableClass({ videoUrl: null });
     const { onNavigate, getMemberData } = await renderLauncher();
-    apiMock.onGet(SYNC_PATH).reply(200, expiredSnapshot);
+    mockSnapshot(expiredSnapshot);
     await pressButton('Start class');
     expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
     expect(getMemberData().entitlement.status).toBe('expired');
@@ -71,7 +71,7 @@ describe('an expired entitlement', () => {
     mockPlayableClass();
     const { account, getMemberData } = await renderLauncher();
     await startPlayback();
-    apiMock.onGet(SYNC_PATH).reply(200, expiredSnapshot);
+    mockSnapshot(expiredSnapshot);
     await act(account.syncLoop.syncNow);
 
     await pressButton('Minimise player');

@@ -5,7 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { playForSeconds, renderLauncher, startPlayback } from '@/__tests__/player/render-player';
 import { getActivePlayer } from '@/__tests__/support/expo-video-mock';
-import { advanceTime, mockPlayableClass, pressButton } from '@/__tests__/support/playback';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass } from '@/__tests__/support/playback';
 import { CONTROLS_TIMEOUT_MS } from '@/hooks/use-controls-visibility';
 import { useDock } from '@/lib/navigation/dock-store';
 

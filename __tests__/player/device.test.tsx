@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { renderLauncher, startPlayback } from '@/__tests__/player/render-player';
-import { mockPlayableClass, pressButton } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass } from '@/__tests__/support/playback';
 import { usePlayer } from '@/lib/player/player-store';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -20,7 +21,6 @@ jest.mocked(useKeepAwake).mockImplementation(function useFakeKeepAwake(tag) {
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 beforeEach(async () => {
-  jest.clearAllMocks();
   mockPlayableClass();
   await renderLauncher();
 });

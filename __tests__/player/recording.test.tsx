@@ -2,9 +2,10 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { playForSeconds, renderLauncher, startPlayback } from '@/__tests__/player/render-player';
-import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { apiMock, listRequestBodies, mockSnapshot } from '@/__tests__/support/api-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
-import { mockPlayableClass, pressButton } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass } from '@/__tests__/support/playback';
 import { TODAY } from '@/__tests__/support/render-screen';
 
 const plan = buildPlan([buildSession('monday', TODAY), buildSession('friday', '2027-01-15')]);
@@ -193,7 +194,7 @@ describe('a class that is left in the mini player', () => {
     const playbackPositions = [
       { classId: 1, positionSeconds: 1320, updatedAt: '2027-01-11T12:00:00Z' },
     ];
-    apiMock.onGet(/^\/sync/).reply(200, buildSnapshot({ plan, playbackPositions }));
+    mockSnapshot(buildSnapshot({ plan, playbackPositions }));
     await act(account.syncLoop.syncNow);
     await pressButton('Start class');
     expect(player.currentTime).toBe(1320);

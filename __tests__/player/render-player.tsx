@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { buildClass } from '@/__tests__/support/builders';
 import { getActivePlayer } from '@/__tests__/support/expo-video-mock';
-import { pressButton } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';

@@ -4,7 +4,8 @@ import { Profiler } from 'react';
 import { playForSeconds, startPlayback } from '@/__tests__/player/render-player';
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
-import { mockPlayableClass, pressButton } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass } from '@/__tests__/support/playback';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { BoardScreen } from '@/app/board/board-screen';
 

@@ -5,12 +5,9 @@ import { playForSeconds, renderLauncher, startPlayback } from '@/__tests__/playe
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
 import { getActivePlayer } from '@/__tests__/support/expo-video-mock';
-import {
-  advanceTime,
-  mockPlayableClass,
-  pressButton,
-  storeReadyDownload,
-} from '@/__tests__/support/playback';
+import { advanceTime, pressButton } from '@/__tests__/support/interactions';
+import { mockPlayableClass, storeReadyDownload } from '@/__tests__/support/playback';
+import { createPendingPromise } from '@/__tests__/support/promises';
 import { TODAY } from '@/__tests__/support/render-screen';
 import { BUFFERING_TIMEOUT_MS } from '@/lib/player/playback-controller';
 
@@ -32,7 +29,7 @@ describe('choice of source', () => {
   });
 
   it('plays a ready download, with its chapters, while the API never replies', async () => {
-    apiMock.onGet('/classes/1').reply(() => new Promise(() => {}));
+    apiMock.onGet('/classes/1').reply(createPendingPromise);
     await renderLauncher({ services: { downloadStorage: await storeReadyDownload() } });
     expect((await startPlayback()).uri).toBe('file:///container/hannah/1.mp4');
     expect(screen.getByText('Chapter 1 of 3')).toBeOnTheScreen();

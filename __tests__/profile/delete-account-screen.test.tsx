@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { DeleteAccountScreen } from '@/app/profile/delete-account-screen';
 
@@ -20,7 +21,7 @@ it('shows no billing warning once renewal is off', async () => {
 
 it('deletes nothing if she does not confirm', async () => {
   await renderScreen(DeleteAccountScreen);
-  await userEvent.press(screen.getByRole('button', { name: 'Delete account' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Keep my account' }));
+  await pressButton('Delete account');
+  await pressButton('Keep my account');
   expect(apiMock.history.delete).toEqual([]);
 });

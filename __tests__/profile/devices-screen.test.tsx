@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '@/__tests__/support/api-mock';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { DevicesScreen } from '@/app/profile/devices-screen';
 
@@ -23,8 +24,8 @@ it('shows when a device was last used', async () => {
 it('keeps a device and shows the error when revoking it fails', async () => {
   apiMock.onDelete('/devices/tv').networkError();
   await renderScreen(DevicesScreen);
-  await userEvent.press(await screen.findByRole('button', { name: 'Remove TV' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Remove device' }));
+  await pressButton('Remove TV');
+  await pressButton('Remove device');
   expect(await screen.findByText(/We can’t reach Ritma/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Remove TV' })).toBeOnTheScreen();
 });

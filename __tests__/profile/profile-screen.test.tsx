@@ -1,13 +1,14 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildPlan, buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ProfileScreen } from '@/app/profile/profile-screen';
 
 async function submitName(name) {
-  await userEvent.press(screen.getByRole('button', { name: /Edit name/ }));
+  await pressButton(/Edit name/);
   fireEvent.changeText(screen.getByLabelText('Your name'), name);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 it('totals her minutes across all coaches', async () => {
@@ -40,7 +41,7 @@ it('shows the plan’s time for reminders', async () => {
 
 it('shows the health disclaimer', async () => {
   await renderScreen(ProfileScreen);
-  await userEvent.press(screen.getByRole('button', { name: 'Health disclaimer' }));
+  await pressButton('Health disclaimer');
   expect(screen.getByText(/not a medical app/)).toBeOnTheScreen();
 });
 

@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildSnapshot } from '@/__tests__/support/builders';
-import { restoreSession, startSession, useSession } from '@/lib/auth/session';
+import { createPendingPromise } from '@/__tests__/support/promises';
+import { signIn } from '@/__tests__/support/session';
+import { useSession } from '@/lib/auth/session';
 import { answerConfirmation, useConfirmation } from '@/lib/feedback/confirmation';
 import { usePreferences } from '@/lib/preferences/preferences-store';
 import { deleteAccountEverywhere } from '@/lib/profile/account-deletion';
 import { requestSignOut } from '@/lib/profile/sign-out';
-import { plainTokenStorage } from '@/lib/services/plain-token-storage';
 
 const unsentOperation = { type: 'updateProfile', changes: { displayName: 'Han' } };
 
@@ -20,15 +21,11 @@ async function listAccountKeys() {
 
 beforeEach(async () => {
   services = {
-    apiUrl: '',
-    tokenStorage: plainTokenStorage,
     notifier: { cancel: jest.fn(async () => {}) },
     downloadStorage: { deleteAccountFiles: jest.fn(async () => {}) },
     reportError: jest.fn(),
   };
-  await restoreSession(services);
-  await startSession({ token: 'token', userId: 'hannah' });
-  account = useSession.getState().account;
+  account = await signIn();
   await account.memberStore.setState({ snapshot: buildSnapshot() });
 });
 
@@ -64,7 +61,7 @@ describe.each([
 
 describe('signing out', () => {
   it('revokes the token without waiting for the response', async () => {
-    apiMock.onPost('/auth/sign-out').reply(() => new Promise(() => {}));
+    apiMock.onPost('/auth/sign-out').reply(createPendingPromise);
     await requestSignOut(account, services);
     expect(apiMock.history.post[0].headers.Authorization).toBe('Bearer token');
   });

@@ -8,7 +8,7 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/playback';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ProgramDetailScreen } from '@/app/programs/program-detail-screen';
 

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPage, program } from '@/__tests__/explore/catalogue-mock';
 import { apiMock } from '@/__tests__/support/api-mock';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ProgramsScreen } from '@/app/programs/programs-screen';
 
@@ -21,6 +22,6 @@ it('retries after a load error', async () => {
   apiMock.onGet('/programs').networkErrorOnce();
   apiMock.onGet('/programs').replyOnce(200, buildPage([program]));
   await renderScreen(ProgramsScreen);
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   expect(await screen.findByText(program.title)).toBeOnTheScreen();
 });

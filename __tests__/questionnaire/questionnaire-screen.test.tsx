@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { QuestionnaireScreen } from '@/app/questionnaire/questionnaire-screen';
 
@@ -9,12 +10,12 @@ const { profile } = buildSnapshot();
 
 async function pressContinue(count) {
   for (let index = 0; index < count; index += 1) {
-    await userEvent.press(screen.getByRole('button', { name: /^Continue/ }));
+    await pressButton(/^Continue/);
   }
 }
 
 function pressGenerate() {
-  return userEvent.press(screen.getByRole('button', { name: 'Generate my plan' }));
+  return pressButton('Generate my plan');
 }
 
 beforeEach(() => {
@@ -34,7 +35,7 @@ it('keeps an answer when she goes back', async () => {
   await renderScreen(QuestionnaireScreen);
   await userEvent.press(screen.getByRole('radio', { name: /Reduce stress/ }));
   await pressContinue(1);
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
   expect(screen.getByRole('radio', { name: /Reduce stress/ })).toBeChecked();
 });
 

@@ -41,7 +41,6 @@ it('reports a denied permission', async () => {
 });
 
 it('creates the Android channel before it asks for permission', async () => {
-  jest.clearAllMocks();
   await createDeviceNotifier().requestPermission();
   expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],

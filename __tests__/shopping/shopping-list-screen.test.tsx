@@ -3,6 +3,7 @@ import { Share } from 'react-native';
 
 import { buildMealPlan, buildRecipe } from '@/__tests__/nutrition/builders';
 import { buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ShoppingListScreen } from '@/app/shopping/shopping-list-screen';
 import { buildManualItem, buildMenuItems, upsertItems } from '@/lib/shopping/items';
@@ -12,10 +13,6 @@ async function renderList(contents = buildMenuItems(buildMealPlan([buildRecipe()
   const snapshot = buildSnapshot({ shoppingItems: upsertItems([], contents) });
   const { getMemberData } = await renderScreen(ShoppingListScreen, { snapshot });
   return { listNames: () => getMemberData().shoppingItems.map(({ name }) => name) };
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function addItem(text: string) {

@@ -1,5 +1,6 @@
 import MockAdapter from 'axios-mock-adapter';
 
+import type { Snapshot } from '@/lib/api/generated';
 import { http } from '@/lib/api/http';
 import { useSession } from '@/lib/auth/session';
 import { useConfirmation } from '@/lib/feedback/confirmation';
@@ -8,6 +9,12 @@ import { useStorageHealth } from '@/lib/storage/storage-health';
 
 /** Tests use an empty `apiUrl`, so handlers match a path with its query string. */
 export const apiMock = new MockAdapter(http);
+
+export const SYNC_URL = /^\/sync/;
+
+export function mockSnapshot(snapshot: Snapshot) {
+  apiMock.onGet(SYNC_URL).reply(200, snapshot);
+}
 
 /** Returns the parsed bodies of the requests whose URL starts with `path`. */
 export function listRequestBodies(method: 'post' | 'put' | 'patch', path: string) {

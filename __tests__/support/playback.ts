@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildClass } from '@/__tests__/support/builders';
@@ -47,13 +46,4 @@ export async function storeReadyDownload() {
   const downloadStorage = createFakeDownloadStorage();
   downloadStorage.localPaths.add(download.localPath);
   return downloadStorage;
-}
-
-export function advanceTime(milliseconds = 0) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }

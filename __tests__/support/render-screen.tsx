@@ -1,18 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { apiMock } from '@/__tests__/support/api-mock';
+import { mockSnapshot } from '@/__tests__/support/api-mock';
 import { buildSnapshot } from '@/__tests__/support/builders';
+import { advanceTime } from '@/__tests__/support/interactions';
 import { createTestServices } from '@/__tests__/support/services';
+import { signIn } from '@/__tests__/support/session';
 import { AppProviders } from '@/app/app-providers';
 import { DownloadsProvider } from '@/components/downloads/downloads-provider';
 import { PlayerHost } from '@/components/player/player-host';
 import { AccountProvider } from '@/components/sync/account-provider';
 import type { Snapshot } from '@/lib/api/generated';
-import { restoreSession, startSession, useSession } from '@/lib/auth/session';
 import type { Services } from '@/lib/services/services';
 import { selectMemberData } from '@/lib/sync/member-store';
 
@@ -32,10 +33,8 @@ type Options = { snapshot?: Snapshot; params?: object; services?: Partial<Servic
 export async function renderScreen(screen: ComponentType<any>, options: Options = {}) {
   const services = createTestServices(options.services);
   const onNavigate = jest.fn();
-  apiMock.onGet(/^\/sync/).reply(200, options.snapshot ?? buildSnapshot());
-  await restoreSession(services);
-  await startSession({ token: 'token', userId: 'hannah' });
-  const account = useSession.getState().account!;
+  mockSnapshot(options.snapshot ?? buildSnapshot());
+  const account = await signIn();
   await account.syncLoop.syncNow();
 
   render(
@@ -59,7 +58,7 @@ export async function renderScreen(screen: ComponentType<any>, options: Options 
       </AccountProvider>
     </AppProviders>,
   );
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime();
   const getMemberData = () => selectMemberData(account.memberStore.getState());
   return { account, services, onNavigate, getMemberData };
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Toast from 'react-native-toast-message';
 
-import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
+import { apiMock, listRequestBodies, mockSnapshot, SYNC_URL } from '@/__tests__/support/api-mock';
 import {
   buildClass,
   buildEntitlement,
@@ -9,8 +9,9 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
-import { endSession, restoreSession, startSession, useSession } from '@/lib/auth/session';
-import { plainTokenStorage } from '@/lib/services/plain-token-storage';
+import { createPendingPromise } from '@/__tests__/support/promises';
+import { restoreTestSession } from '@/__tests__/support/session';
+import { endSession, startSession, useSession } from '@/lib/auth/session';
 import { useStorageHealth } from '@/lib/storage/storage-health';
 import { selectMemberData, storeEntitlement } from '@/lib/sync/member-store';
 import { createUpdatedAt } from '@/lib/sync/operation-handler';
@@ -68,12 +69,12 @@ async function signInAs(userId) {
 
 async function restartApp() {
   getAccount()?.syncLoop.stopSync();
-  await restoreSession({ apiUrl: '', tokenStorage: plainTokenStorage });
+  await restoreTestSession();
 }
 
 /** Makes the server hold `plan`, and accept only uploads of its revision. */
 function servePlan(plan) {
-  apiMock.onGet(/^\/sync/).reply(200, buildSnapshot({ plan }));
+  mockSnapshot(buildSnapshot({ plan }));
   apiMock
     .onPut('/plans/plan')
     .reply(({ data, headers }) =>
@@ -90,7 +91,7 @@ beforeEach(async () => {
 
 describe('the outbox', () => {
   it('shows an operation before the server answers', async () => {
-    apiMock.onPut(WATER_PATH).reply(() => new Promise(() => {}));
+    apiMock.onPut(WATER_PATH).reply(createPendingPromise);
     await queueOperations(buildWaterOperation(250));
     expect(getMemberData().hydration).toMatchObject([{ amountMl: 250 }]);
   });
@@ -169,15 +170,15 @@ describe('failed requests', () => {
   it('counts a workout once when its response is lost', async () => {
     apiMock.onPost('/workout-logs').timeoutOnce().onPost('/workout-logs').reply(200);
     await queueOperations(buildLogOperation('log'));
-    apiMock.onGet(/^\/sync/).networkError();
+    apiMock.onGet(SYNC_URL).networkError();
     await jest.advanceTimersByTimeAsync(1000);
     expect(getMemberData().history.coaches).toEqual([{ coachId: 1, classCount: 1, minutes: 30 }]);
   });
 
   it('discards a snapshot that was requested before a purchase', async () => {
-    apiMock.onGet(/^\/sync/).reply(() => {
+    apiMock.onGet(SYNC_URL).reply(() => {
       storeEntitlement(getAccount().memberStore, buildEntitlement({ status: 'trial' }));
-      apiMock.onGet(/^\/sync/).networkError();
+      apiMock.onGet(SYNC_URL).networkError();
       return [200, buildSnapshot({ entitlement: buildEntitlement({ status: 'none' }) })];
     });
     getAccount().syncLoop.syncInBackground();
@@ -257,7 +258,7 @@ describe('device storage', () => {
   });
 
   it('reports a failed write and still sends the operation', async () => {
-    apiMock.onPut(WATER_PATH).reply(() => new Promise(() => {}));
+    apiMock.onPut(WATER_PATH).reply(createPendingPromise);
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
     await queueOperations(buildWaterOperation(250));
     expect(useStorageHealth.getState().unsavedKeys).toEqual(['member']);

@@ -1,6 +1,6 @@
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
-import { restoreSession, useSession } from '@/lib/auth/session';
-import { plainTokenStorage } from '@/lib/services/plain-token-storage';
+import { restoreTestSession } from '@/__tests__/support/session';
+import { useSession } from '@/lib/auth/session';
 import {
   POLL_INTERVAL_MS,
   startPairingLoop,
@@ -38,7 +38,7 @@ async function receiveState(state) {
 beforeEach(async () => {
   jest.useFakeTimers();
   global.WebSocket = jest.fn((url) => (socket = { url, send: jest.fn(), close: jest.fn() }));
-  await restoreSession({ apiUrl: '', tokenStorage: plainTokenStorage });
+  await restoreTestSession();
   issueCode('AAAAAA');
   apiMock.onPost(POLL_PATH).reply(200, { state: 'pending' });
 });

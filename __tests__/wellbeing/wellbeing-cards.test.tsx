@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSnapshot } from '@/__tests__/support/builders';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { HydrationCard } from '@/components/wellbeing/hydration-card';
 import { MoodCard } from '@/components/wellbeing/mood-card';
@@ -15,27 +16,27 @@ function MoodScreen() {
 }
 
 async function enterGoal(text) {
-  await userEvent.press(screen.getByRole('button', { name: /Edit goal/ }));
+  await pressButton(/Edit goal/);
   await userEvent.paste(screen.getByLabelText('Goal in ml'), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 it('stores an evening’s water under the local date', async () => {
   jest.setSystemTime(new Date(`${TODAY}T18:30:00`));
   const { getMemberData } = await renderScreen(HydrationCard);
-  await userEvent.press(screen.getByRole('button', { name: '+250 ml' }));
+  await pressButton('+250 ml');
   expect(getMemberData().hydration).toMatchObject([{ date: TODAY, amountMl: 250 }]);
 });
 
 it('undoes a water tap', async () => {
   await renderHydration(500);
-  await userEvent.press(screen.getByRole('button', { name: 'Undo 250 ml' }));
+  await pressButton('Undo 250 ml');
   expect(screen.getByText('250 ml water')).toBeOnTheScreen();
 });
 
 it('warns instead of passing 6000 ml', async () => {
   const { getMemberData } = await renderHydration(6000);
-  await userEvent.press(screen.getByRole('button', { name: '+250 ml' }));
+  await pressButton('+250 ml');
   expect(screen.getByText(/6,000 ml is the most you can log/)).toBeOnTheScreen();
   expect(getMemberData().hydration[0].amountMl).toBe(6000);
 });
@@ -55,9 +56,9 @@ it('names the range when the goal is outside it', async () => {
 it('keeps the note when she changes her mood', async () => {
   const { getMemberData } = await renderScreen(MoodScreen);
   await userEvent.press(screen.getByRole('radio', { name: 'Low' }));
-  await userEvent.press(screen.getByRole('button', { name: /Add a note/ }));
+  await pressButton(/Add a note/);
   await userEvent.paste(screen.getByLabelText('Note'), ' Slept badly ');
-  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButton('Done');
   await userEvent.press(screen.getByRole('radio', { name: 'Good' }));
   expect(getMemberData().mood).toMatchObject([{ date: TODAY, score: 4, note: 'Slept badly' }]);
 });
