@@ -64,9 +64,8 @@ def build_filter_graph(renditions: list[Rendition], *, is_hdr: bool) -> str:
     return ";".join(chains)
 
 
-def build_ladder_arguments(
-    source_path: Path, source: VideoProperties, renditions: list[Rendition]
-) -> list[str]:
+def build_ladder_arguments(source_path: Path, source: VideoProperties) -> list[str]:
+    renditions = select_renditions(source.short_edge_pixels)
     arguments = [
         *(*UNTRUSTED_INPUT_OPTIONS, "-i", str(source_path.absolute())),
         *("-filter_complex", build_filter_graph(renditions, is_hdr=source.is_hdr)),
@@ -111,37 +110,37 @@ def extract_frame(directory: Path, time_seconds: float) -> bytes:
     return frame
 
 
+def write_download(directory: Path, source: VideoProperties) -> None:
+    rendition = select_renditions(min(source.short_edge_pixels, MAX_DOWNLOAD_EDGE_PIXELS))[-1]
+    run_ffmpeg(
+        ["-i", f"{rendition.name}.m3u8", *COPY_TO_MP4_OPTIONS, VIDEO_FILE],
+        working_directory=directory,
+    )
+
+
+def write_preview(directory: Path, duration_seconds: float) -> None:
+    time_range = ("-ss", str(compute_preview_start(duration_seconds)), "-t", str(PREVIEW_SECONDS))
+    run_ffmpeg(
+        [*time_range, "-i", VIDEO_FILE, *COPY_TO_MP4_OPTIONS, PREVIEW_FILE],
+        working_directory=directory,
+    )
+
+
 def encode_video(
     source_path: Path, output_directory: Path, on_progress: Callable[[int], None]
 ) -> EncodedVideo:
     """Write a class's files to `output_directory`. `on_progress` receives a percentage."""
     source = probe_video(source_path)
-    renditions = select_renditions(source.short_edge_pixels)
     run_ffmpeg(
-        build_ladder_arguments(source_path, source, renditions),
+        build_ladder_arguments(source_path, source),
         working_directory=output_directory,
         on_progress=lambda time: on_progress(min(99, int(100 * time / source.duration_seconds))),
     )
-
-    download = select_renditions(min(source.short_edge_pixels, MAX_DOWNLOAD_EDGE_PIXELS))[-1]
-    run_ffmpeg(
-        ["-i", f"{download.name}.m3u8", *COPY_TO_MP4_OPTIONS, VIDEO_FILE],
-        working_directory=output_directory,
-    )
+    write_download(output_directory, source)
     duration_seconds = probe_video(output_directory / VIDEO_FILE).duration_seconds
     if duration_seconds < source.duration_seconds - MAX_MISSING_SECONDS:
         raise VideoError("That file is damaged: its end is missing. Export it and upload it again.")
-
-    preview_range = (
-        "-ss",
-        str(compute_preview_start(duration_seconds)),
-        "-t",
-        str(PREVIEW_SECONDS),
-    )
-    run_ffmpeg(
-        [*preview_range, "-i", VIDEO_FILE, *COPY_TO_MP4_OPTIONS, PREVIEW_FILE],
-        working_directory=output_directory,
-    )
+    write_preview(output_directory, duration_seconds)
     return EncodedVideo(
         duration_seconds=source.duration_seconds,
         size_bytes=(output_directory / VIDEO_FILE).stat().st_size,

@@ -4,7 +4,7 @@ from datetime import timedelta
 from pathlib import Path
 from shutil import rmtree
 
-from sqlalchemy import Executable, delete, exists, func, or_, select
+from sqlalchemy import Executable, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -44,10 +44,9 @@ def delete_unused_videos(database: Session, media_directory: Path) -> None:
         .returning(VideoDeletionModel.video_key)
     )
     for video_key in due_keys.all():
-        is_in_use = or_(
-            exists().where(ClassModel.video_key == video_key),
-            exists().where(VideoUploadModel.video_key == video_key),
-        )
-        if not database.scalar(select(is_in_use)):
-            delete_directory(get_upload_directory(media_directory, video_key))
+        # A key moves from its upload to its class, so this order cannot miss a concurrent move.
+        if database.scalar(select(exists().where(VideoUploadModel.video_key == video_key))):
+            continue
+        delete_directory(get_upload_directory(media_directory, video_key))
+        if not database.scalar(select(exists().where(ClassModel.video_key == video_key))):
             delete_directory(get_video_directory(media_directory, video_key))

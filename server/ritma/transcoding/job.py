@@ -84,6 +84,13 @@ class TranscodeJob:
         with suppress(OperationalError):
             self.update_upload(progress_percent=percent)
 
+    def move_output(self, output_directory: Path) -> None:
+        video_directory = get_video_directory(self.media_directory, self.video_key)
+        video_directory.parent.mkdir(exist_ok=True)
+        # An earlier attempt can have moved its files and then failed to commit.
+        delete_directory(video_directory)
+        output_directory.rename(video_directory)
+
     def activate_video(self, class_id: int, video: EncodedVideo, output_directory: Path) -> None:
         with Session(self.engine) as database, database.begin():
             item = database.get(ClassModel, class_id, with_for_update={"key_share": True})
@@ -91,13 +98,10 @@ class TranscodeJob:
             if item is None or not database.scalar(statement.returning(VideoUploadModel.class_id)):
                 raise JobCancelledError
             check_replacement_duration(item, video.duration_seconds)
+            self.move_output(output_directory)
 
-            video_directory = get_video_directory(self.media_directory, self.video_key)
-            video_directory.parent.mkdir(exist_ok=True)
-            # An earlier attempt can have moved its files and then failed to commit.
-            delete_directory(video_directory)
-            output_directory.rename(video_directory)
-
+            # Removes the source if this process is killed right after the commit.
+            database.execute(build_deletion_request(self.video_key))
             if item.video_key is not None:
                 database.execute(build_deletion_request(item.video_key))
             item.video_key = self.video_key

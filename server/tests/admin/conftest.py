@@ -32,6 +32,11 @@ def draft_class(content):
 
 
 @pytest.fixture
+def published_class(content):
+    return content.create_class(video_key="original")
+
+
+@pytest.fixture
 def rice(content):
     return content.create_ingredient("Rice")
 

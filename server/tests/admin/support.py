@@ -102,6 +102,10 @@ class Editor:
         return self.call_api("GET", f"/classes/{class_id}/video").json()
 
 
+def list_uploads(settings):
+    return set(settings.media_directory.glob("uploads/*"))
+
+
 def build_rows(field_name, rows):
     return {
         f"{field_name}-{index}-{name}": value

@@ -5,42 +5,18 @@ import pytest
 from sqlalchemy import update
 
 from ritma.core.errors import ServiceUnavailableError
-from ritma.jobs.celery_app import create_celery_app
-from ritma.media.video_urls import URL_LIFETIME_SECONDS
-from ritma.transcoding.files import RETENTION
-from ritma.transcoding.models import STALL_TIMEOUT, VideoDeletionModel, VideoUploadModel
-from ritma.transcoding.tasks import VIDEO_CLEANUP_TASK
+from ritma.transcoding.models import STALL_TIMEOUT, VideoUploadModel
+from tests.admin.support import list_uploads
 from tests.media.support import create_clip, encode_image, run_ffmpeg
 
 
 @pytest.fixture
-def live_class(content):
-    return content.create_class(video_key="original")
-
-
-@pytest.fixture
-def replace_video(editor, member, live_class, class_video, run_video_jobs):
-    """Return a function that gives `live_class` a new video and returns its signed URL."""
-
-    def upload_and_process():
-        editor.upload_video(live_class.id, class_video).raise_for_status()
+def failed_upload(editor, draft_class, short_video, run_video_jobs, monkeypatch):
+    """An upload for `draft_class` whose job could not find ffmpeg."""
+    editor.upload_video(draft_class.id, short_video)
+    with monkeypatch.context() as environment:
+        environment.setenv("PATH", "")
         run_video_jobs()
-        return member.get(f"/classes/{live_class.id}").json()["videoUrl"]
-
-    return upload_and_process
-
-
-def run_cleanup_after(settings, database, elapsed_time):
-    database.execute(
-        update(VideoDeletionModel).values(
-            delete_after=VideoDeletionModel.delete_after - elapsed_time
-        )
-    )
-    create_celery_app(settings).tasks[VIDEO_CLEANUP_TASK].apply().get()
-
-
-def list_uploads(settings):
-    return set(settings.media_directory.glob("uploads/*"))
 
 
 def build_playlist(target):
@@ -87,8 +63,10 @@ def test_playlist_cannot_make_ffmpeg_open_a_url(editor, draft_class):
             server.accept()
 
 
-def test_short_video_cannot_replace_a_published_one(editor, live_class, short_video):
-    assert "15 to 60 minutes" in editor.upload_video(live_class.id, short_video).json()["message"]
+def test_short_video_cannot_replace_a_published_one(editor, published_class, short_video):
+    assert (
+        "15 to 60 minutes" in editor.upload_video(published_class.id, short_video).json()["message"]
+    )
 
 
 def test_class_published_during_processing_keeps_its_valid_video(
@@ -103,24 +81,22 @@ def test_class_published_during_processing_keeps_its_valid_video(
 
 
 def test_truncated_file_fails_and_leaves_the_current_video(
-    editor, live_class, class_video, run_video_jobs
+    editor, published_class, class_video, run_video_jobs
 ):
-    editor.upload_video(live_class.id, class_video[: len(class_video) // 2])
+    editor.upload_video(published_class.id, class_video[: len(class_video) // 2])
     run_video_jobs()
-    status = editor.get_video_status(live_class.id)
+    status = editor.get_video_status(published_class.id)
     assert "damaged" in status["upload"]["errorMessage"]
     assert status["video"]["key"] == "original"
 
 
-def test_failed_job_names_its_cause_and_can_be_retried(
-    editor, draft_class, short_video, run_video_jobs, monkeypatch
-):
-    editor.upload_video(draft_class.id, short_video)
-    with monkeypatch.context() as environment:
-        environment.setenv("PATH", "")
-        run_video_jobs()
+@pytest.mark.usefixtures("failed_upload")
+def test_failed_job_names_its_cause(editor, draft_class):
     assert "ffmpeg" in editor.get_video_status(draft_class.id)["upload"]["errorMessage"]
 
+
+@pytest.mark.usefixtures("failed_upload")
+def test_failed_job_can_be_retried(editor, draft_class, run_video_jobs):
     editor.call_api("POST", f"/classes/{draft_class.id}/upload/retry").raise_for_status()
     run_video_jobs()
     assert editor.get_video_status(draft_class.id)["video"] is not None
@@ -160,34 +136,3 @@ def test_cancelled_upload_is_not_processed(editor, draft_class, short_video, run
     editor.call_api("DELETE", f"/classes/{draft_class.id}/upload")
     run_video_jobs()
     assert editor.get_video_status(draft_class.id) == {"video": None, "upload": None}
-
-
-def test_redelivered_job_keeps_the_video(client, replace_video, run_video_jobs):
-    video_url = replace_video()
-    run_video_jobs()
-    assert client.head(video_url).status_code == 200
-
-
-def test_new_video_keeps_the_chosen_cover(live_class, replace_video, database):
-    replace_video()
-    database.refresh(live_class)
-    assert live_class.image_key == "cover"
-
-
-def test_source_is_deleted_after_processing(settings, replace_video):
-    expected_uploads = list_uploads(settings)
-    replace_video()
-    assert list_uploads(settings) == expected_uploads
-
-
-def test_replaced_video_outlives_its_signed_urls(client, settings, database, replace_video):
-    old_url = replace_video()
-    replace_video()
-    run_cleanup_after(settings, database, timedelta(seconds=URL_LIFETIME_SECONDS))
-    assert client.head(old_url).status_code == 200
-
-
-def test_cleanup_deletes_only_the_replaced_video(client, settings, database, replace_video):
-    urls = [replace_video(), replace_video()]
-    run_cleanup_after(settings, database, RETENTION)
-    assert [client.head(url).status_code for url in urls] == [404, 200]
