@@ -14,7 +14,7 @@ NO_ENTITLEMENT = Entitlement(
 IS_CURRENT = and_(
     SubscriptionModel.status.in_(ENTITLED_STATUSES), SubscriptionModel.expires_at > func.now()
 )
-SELECT_BEST_SUBSCRIPTION = (
+SELECT_EFFECTIVE_SUBSCRIPTION = (
     select(SubscriptionModel, IS_CURRENT)
     .where(SubscriptionModel.user_id == bindparam("user_id"))
     .order_by(IS_CURRENT.desc(), SubscriptionModel.expires_at.desc())
@@ -23,8 +23,8 @@ SELECT_BEST_SUBSCRIPTION = (
 
 
 async def load_entitlement(database: AsyncSession, user_id: UUID) -> Entitlement:
-    """Derive the entitlement from her best subscription. It lapses at `expires_at` unaided."""
-    result = await database.execute(SELECT_BEST_SUBSCRIPTION, {"user_id": user_id})
+    """Derive the entitlement from the subscription that expires last, preferring a current one."""
+    result = await database.execute(SELECT_EFFECTIVE_SUBSCRIPTION, {"user_id": user_id})
     row = result.first()
     if row is None:
         return NO_ENTITLEMENT

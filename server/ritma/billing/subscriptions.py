@@ -1,5 +1,6 @@
 """Stores what a store reports. The result does not depend on the order or number of deliveries."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -50,15 +51,19 @@ async def save_subscription(
         row.user_id = purchaser_id
 
     if subscription.replaced_subscription_id is not None:
-        replaced = await lock_or_create_row(
+        replaced_row = await lock_or_create_row(
             database, store, subscription.replaced_subscription_id, initial=subscription
         )
-        replaced.is_replaced = True
-        replaced.status = EntitlementStatus.EXPIRED
-        replaced.expires_at = min(replaced.expires_at, subscription.purchased_at)
-        replaced.will_renew = False
-        row.user_id = row.user_id or replaced.user_id
+        mark_replaced(replaced_row, replaced_at=subscription.purchased_at)
+        row.user_id = row.user_id or replaced_row.user_id
     return row
+
+
+def mark_replaced(row: SubscriptionModel, *, replaced_at: datetime) -> None:
+    row.is_replaced = True
+    row.status = EntitlementStatus.EXPIRED
+    row.expires_at = min(row.expires_at, replaced_at)
+    row.will_renew = False
 
 
 async def lock_or_create_row(

@@ -11,8 +11,8 @@ from ritma.billing.verifier import Store
 from ritma.identity.google import GOOGLE_ISSUERS
 from ritma.identity.id_tokens import IdTokenDecoder
 from ritma.identity.key_set import RemoteKeySet
+from tests.billing.mock_app_store import ROOT
 from tests.billing.mock_google_play import PUSH_CLAIMS, SERVICE_ACCOUNT_KEY, MockGooglePlay
-from tests.billing.support import ROOT
 from tests.identity.support import run_mock_server
 
 

@@ -1,7 +1,7 @@
 import json
 from base64 import b64encode
 
-from tests.billing.support import format_day
+from tests.billing.support import format_day, submit_receipt
 from tests.identity.support import PROVIDER_KEY, SigningKey
 
 SERVICE_ACCOUNT_KEY = SigningKey("service-account")
@@ -10,6 +10,7 @@ PURCHASE_TOKEN = "token-1"
 ACKNOWLEDGE_PATH = (
     f"{PURCHASES_PATH}/subscriptions/app.ritma.monthly/tokens/{PURCHASE_TOKEN}:acknowledge"
 )
+UNACKNOWLEDGED = {"acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING"}
 PUSH_CLAIMS = {
     "iss": "https://accounts.google.com",
     "aud": "https://ritma.example/billing/webhooks/google",
@@ -55,3 +56,11 @@ class MockGooglePlay:
             json={"message": {"data": b64encode(json.dumps(notification).encode()).decode()}},
             headers={"Authorization": f"Bearer {signing_key.sign_token(**PUSH_CLAIMS | claims)}"},
         )
+
+
+def submit_token(account, token=PURCHASE_TOKEN):
+    return submit_receipt(account, token, store="google")
+
+
+def build_owner_fields(account):
+    return {"externalAccountIdentifiers": {"obfuscatedExternalAccountId": account.user_id}}

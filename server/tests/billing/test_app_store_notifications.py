@@ -2,17 +2,15 @@ from itertools import permutations
 
 import pytest
 
-from tests.billing.support import (
+from tests.billing.mock_app_store import (
     INTERMEDIATE,
     LEAF,
     build_transaction,
     create_leaf,
-    format_day,
-    get_entitlement,
     get_epoch_ms,
-    get_error,
     submit_transaction,
 )
+from tests.billing.support import format_day, get_entitlement, get_error
 
 UNTRUSTED_LEAF = create_leaf(INTERMEDIATE, oid=None)
 

@@ -1,7 +1,7 @@
 import pytest
 from jose.utils import base64url_encode
 
-from tests.billing.support import (
+from tests.billing.mock_app_store import (
     INTERMEDIATE,
     LEAF,
     ROOT,
@@ -9,13 +9,10 @@ from tests.billing.support import (
     build_transaction,
     create_intermediate,
     create_leaf,
-    format_day,
-    get_entitlement,
     get_epoch_ms,
-    get_error,
-    submit_receipt,
     submit_transaction,
 )
+from tests.billing.support import format_day, get_entitlement, get_error, submit_receipt
 
 INVALID_RECEIPT = (400, "receipt_invalid")
 OWNED_BY_OTHER_ACCOUNT = (409, "purchase_owned_by_other_account")

@@ -90,4 +90,4 @@ class SigningKey:
 
 PROVIDER_KEY = SigningKey("key-1")
 FORGED_KEY = SigningKey("key-1")
-PAST = datetime(2020, 1, 1, tzinfo=UTC)
+PAST_TIME = datetime(2020, 1, 1, tzinfo=UTC)

@@ -6,7 +6,7 @@ from jose.utils import base64url_encode
 from sqlalchemy import update
 
 from ritma.identity.models import NonceModel
-from tests.identity.support import FORGED_KEY, PAST, PROVIDER_KEY
+from tests.identity.support import FORGED_KEY, PAST_TIME, PROVIDER_KEY
 from tests.support import Account, run_concurrently
 
 pytestmark = pytest.mark.parametrize("provider", ["apple", "google"])
@@ -25,7 +25,7 @@ def test_valid_token_starts_a_session_on_the_named_device(client, request_sign_i
     "overrides",
     [
         pytest.param({"signing_key": FORGED_KEY}, id="forged"),
-        pytest.param({"exp": PAST}, id="expired"),
+        pytest.param({"exp": PAST_TIME}, id="expired"),
         pytest.param({"exp": None}, id="no expiry"),
         pytest.param({"aud": "another-app"}, id="wrong audience"),
         pytest.param({"aud": None}, id="no audience"),
@@ -77,7 +77,7 @@ def test_nonce_check_cannot_be_skipped_by_omitting_the_nonce(request_sign_in, pr
 
 def test_expired_nonce_is_refused(client, database, build_sign_in_body, provider):
     body = build_sign_in_body(provider)
-    database.execute(update(NonceModel).values(expires_at=PAST))
+    database.execute(update(NonceModel).values(expires_at=PAST_TIME))
     assert_token_refused(client.post(f"/auth/{provider}", json=body))
 
 

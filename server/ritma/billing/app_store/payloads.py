@@ -1,10 +1,19 @@
 """The fields that Ritma reads from the App Store's payloads. Dates are epoch milliseconds."""
 
+from enum import IntEnum
 from uuid import UUID
 
 from pydantic import AwareDatetime
 
 from ritma.core.schemas import Schema
+
+
+class StoreStatus(IntEnum):
+    ACTIVE = 1
+    EXPIRED = 2
+    BILLING_RETRY = 3
+    GRACE_PERIOD = 4
+    REVOKED = 5
 
 
 class SignedPayload(Schema):
@@ -32,6 +41,7 @@ class NotificationData(Schema):
     bundle_id: str
     environment: str
     app_apple_id: int | None = None
+    # Not a `StoreStatus`, so that a value that Apple adds does not fail validation.
     status: int | None = None
     signed_transaction_info: str | None = None
     signed_renewal_info: str | None = None

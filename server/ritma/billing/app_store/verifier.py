@@ -6,6 +6,7 @@ from ritma.billing.app_store.payloads import (
     Notification,
     NotificationData,
     RenewalInfo,
+    StoreStatus,
     Transaction,
 )
 from ritma.billing.app_store.signatures import decode_signed_payload
@@ -14,9 +15,7 @@ from ritma.billing.verifier import TERMS_BY_PRODUCT_ID, EntitlementStatus, Verif
 
 PRODUCTION = "Production"
 SANDBOX = "Sandbox"
-GRACE_PERIOD_STATUS = 4
-# Expired, in billing retry and revoked.
-UNENTITLED_STATUSES = (2, 3, 5)
+UNENTITLED_STATUSES = (StoreStatus.EXPIRED, StoreStatus.BILLING_RETRY, StoreStatus.REVOKED)
 UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 
@@ -108,7 +107,7 @@ def apply_renewal_info(
     subscription: VerifiedSubscription, renewal: RenewalInfo, *, store_status: int | None
 ) -> VerifiedSubscription:
     subscription = replace(subscription, will_renew=renewal.auto_renew_status)
-    if store_status != GRACE_PERIOD_STATUS or renewal.grace_period_expires_date is None:
+    if store_status != StoreStatus.GRACE_PERIOD or renewal.grace_period_expires_date is None:
         return subscription
     return replace(
         subscription, status=EntitlementStatus.GRACE, expires_at=renewal.grace_period_expires_date
