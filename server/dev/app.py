@@ -1,7 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import mailbox, sign_in, tv
+from dev import mailbox, routes
 from dev.fake_identity import FakeIdentityVerifier
 from dev.fake_store import FakePurchaseVerifier
 from dev.sample_videos import SampleVideoStorage
@@ -32,8 +32,7 @@ def create_dev_services(settings: Settings) -> Services:
 def create_app_from_environment() -> FastAPI:
     settings = DevSettings.load_or_exit()
     app = create_app(settings, create_dev_services(settings))
-    app.include_router(sign_in.router, prefix="/dev")
-    app.include_router(tv.router, prefix="/dev")
+    app.include_router(routes.router, prefix="/dev")
     app.include_router(mailbox.create_mailbox_router(settings), prefix="/dev")
     app.add_middleware(
         CORSMiddleware,

@@ -4,7 +4,7 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 from kombu import Connection
-from sqlalchemy import NullPool, create_engine, make_url, text
+from sqlalchemy import Engine, NullPool, create_engine, make_url, text
 
 from dev.seed.runner import seed_database
 from dev.settings import replace_database_name
@@ -15,16 +15,30 @@ from ritma.settings import Settings
 PYPROJECT_PATH = Path(__file__).parent.parent / "pyproject.toml"
 
 
-def create_database(database_url: str, *, drop_existing: bool) -> None:
+def create_maintenance_engine(database_url: str) -> Engine:
+    """Return an autocommit engine for the `postgres` database on the server of `database_url`."""
     maintenance_url = replace_database_name(database_url, "postgres")
     check_database_or_exit(maintenance_url)
-    engine = create_engine(maintenance_url, poolclass=NullPool, isolation_level="AUTOCOMMIT")
-    database_name = str(make_url(database_url).database)
-    quoted_name = engine.dialect.identifier_preparer.quote(database_name)
-    with engine.connect() as connection:
-        if drop_existing:
-            connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+    return create_engine(maintenance_url, poolclass=NullPool, isolation_level="AUTOCOMMIT")
+
+
+def get_database_name(database_url: str) -> str:
+    return str(make_url(database_url).database)
+
+
+def drop_database(database_url: str) -> None:
+    with create_maintenance_engine(database_url).connect() as connection:
+        quoted_name = connection.dialect.identifier_preparer.quote(get_database_name(database_url))
+        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+
+
+def create_database(database_url: str, *, drop_existing: bool) -> None:
+    if drop_existing:
+        drop_database(database_url)
+    database_name = get_database_name(database_url)
+    with create_maintenance_engine(database_url).connect() as connection:
         if database_name not in connection.scalars(text("SELECT datname FROM pg_database")).all():
+            quoted_name = connection.dialect.identifier_preparer.quote(database_name)
             connection.execute(
                 text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
             )

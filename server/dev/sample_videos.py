@@ -22,8 +22,8 @@ from ritma.media.video_storage import (
     FileVideoStorage,
     get_video_directory,
 )
+from ritma.transcoding.encoding import PREVIEW_SECONDS
 
-PREVIEW_SECONDS = 30
 CLIP_PATHS = {path.stem: path for path in (ART_DIRECTORY / "clips").glob("*.mp4")}
 SAMPLE_KEY_PATTERN = re.compile(rf"sample-(?P<clip>{'|'.join(CLIP_PATHS)})-(?P<minutes>\d\d)")
 

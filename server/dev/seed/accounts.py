@@ -23,6 +23,7 @@ class Scenario(StrEnum):
 ELAPSED_DAYS = {Scenario.FIRST_DAY: 0, Scenario.WEEK_FOUR: 23}
 TRAINING_DAY_OFFSETS = [0, 2, 3, 5]
 SKIPPED_SESSION_INDEX = 6
+FAVOURITE_COUNT = 4
 DAILY_WATER_ML = [1750, 2000, 1500, 2250, 2000, 1250, 2000]
 DAILY_MOOD_SCORES = [3, 2, 4, 5, 4, 3, 4, 4]
 
@@ -56,7 +57,7 @@ def add_workout_history(database: AsyncSession, plan: PlanModel, today: date) ->
                 seconds_watched=1800,
             )
         )
-    for session in past_sessions[:4]:
+    for session in past_sessions[:FAVOURITE_COUNT]:
         database.add(FavouriteModel(user_id=plan.user_id, class_id=session.class_id))
 
 

@@ -1,15 +1,16 @@
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from itertools import product
 
 from sqlalchemy import func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.classes import build_class_rows
-from dev.seed.content import read_content_file
+from dev.seed.content import get_latest_publication_time, read_content_file
 from ritma.catalogue.models import ClassModel, CoachModel, ProgramModel, ProgramSessionModel
 from ritma.core.publishing import PublicationStatus
 
 PUBLICATION_INTERVAL = timedelta(hours=10)
+MAX_PROGRAM_CLASS_MINUTES = 45
 
 
 async def seed_coaches(
@@ -31,7 +32,10 @@ async def seed_coaches(
 
 
 async def seed_classes(
-    database: AsyncSession, image_keys: dict[str, str], coach_ids: dict[str, int], newest: datetime
+    database: AsyncSession,
+    image_keys: dict[str, str],
+    coach_ids: dict[str, int],
+    latest_time: datetime,
 ) -> None:
     rows = [
         row
@@ -39,7 +43,7 @@ async def seed_classes(
             "coach_id": coach_ids[row["coach_name"]],
             "image_key": image_keys[row["cover_name"]],
             "status": PublicationStatus.PUBLISHED,
-            "published_at": newest - index * PUBLICATION_INTERVAL,
+            "published_at": latest_time - index * PUBLICATION_INTERVAL,
         }
         for index, row in enumerate(build_class_rows())
     ]
@@ -47,7 +51,7 @@ async def seed_classes(
 
 
 async def seed_programs(
-    database: AsyncSession, image_keys: dict[str, str], newest: datetime
+    database: AsyncSession, image_keys: dict[str, str], latest_time: datetime
 ) -> None:
     for index, fields in enumerate(read_content_file("programs.yaml")):
         weeks = range(1, fields.pop("weeks") + 1)
@@ -55,7 +59,7 @@ async def seed_programs(
         classes = await database.execute(
             select(ClassModel.intensity, ClassModel.duration_min, ClassModel.id)
             .filter_by(**{name: fields[name] for name in ("discipline_id", "level", "place")})
-            .where(ClassModel.duration_min <= 45)
+            .where(ClassModel.duration_min <= MAX_PROGRAM_CLASS_MINUTES)
             .order_by(ClassModel.id)
             .limit(len(positions))
         )
@@ -67,7 +71,7 @@ async def seed_programs(
             ProgramModel(
                 image_key=image_keys[fields.pop("cover")],
                 status=PublicationStatus.PUBLISHED,
-                published_at=newest - timedelta(weeks=index),
+                published_at=latest_time - timedelta(weeks=index),
                 sessions=sessions,
                 **fields,
             )
@@ -77,7 +81,7 @@ async def seed_programs(
 async def seed_catalogue(database: AsyncSession, image_keys: dict[str, str], today: date) -> None:
     if await database.scalar(select(func.count(CoachModel.id))):
         return
-    newest = datetime.combine(today - timedelta(days=1), time(hour=6), UTC)
-    coach_ids = await seed_coaches(database, image_keys, newest)
-    await seed_classes(database, image_keys, coach_ids, newest)
-    await seed_programs(database, image_keys, newest)
+    latest_time = get_latest_publication_time(today)
+    coach_ids = await seed_coaches(database, image_keys, latest_time)
+    await seed_classes(database, image_keys, coach_ids, latest_time)
+    await seed_programs(database, image_keys, latest_time)

@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import date, datetime
+from datetime import UTC, date, datetime, time, timedelta
 from pathlib import Path
 from typing import Any
 
@@ -13,6 +13,11 @@ ART_DIRECTORY = CONTENT_DIRECTORY / "art"
 
 def get_local_today() -> date:
     return datetime.now().astimezone().date()
+
+
+def get_latest_publication_time(today: date) -> datetime:
+    """Return a time on the day before `today`, which has passed in every time zone."""
+    return datetime.combine(today - timedelta(days=1), time(hour=6), UTC)
 
 
 def read_content_file(relative_path: str) -> Any:  # noqa: ANN401 (callers validate the document)

@@ -1,9 +1,9 @@
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.seed.content import read_content_file
+from dev.seed.content import get_latest_publication_time, read_content_file
 from dev.seed.ingredients import build_ingredients
 from dev.seed.menus import MenuCandidate, build_menu
 from dev.seed.recipes import build_sample_recipes
@@ -22,7 +22,7 @@ MENU_WEEK_OFFSETS = range(-1, 7)
 
 
 async def seed_recipes(
-    database: AsyncSession, image_keys: dict[str, str], newest: datetime
+    database: AsyncSession, image_keys: dict[str, str], latest_time: datetime
 ) -> None:
     ingredients = build_ingredients()
     recipes = [
@@ -33,7 +33,7 @@ async def seed_recipes(
             steps=sample.steps,
             image_key=image_keys[sample.dish.image],
             status=PublicationStatus.PUBLISHED,
-            published_at=newest - timedelta(days=index),
+            published_at=latest_time - timedelta(days=index),
             ingredients=[
                 RecipeIngredientModel(
                     position=position, ingredient=ingredients[row.key], qty=row.qty, unit=row.unit
@@ -48,13 +48,15 @@ async def seed_recipes(
     await refresh_recipes(database, [recipe.id for recipe in recipes])
 
 
-def seed_articles(database: AsyncSession, image_keys: dict[str, str], newest: datetime) -> None:
+def seed_articles(
+    database: AsyncSession, image_keys: dict[str, str], latest_time: datetime
+) -> None:
     database.add_all(
         ArticleModel(
             image_key=image_keys[fields.pop("image")],
             author_role="Nutritionist",
             status=PublicationStatus.PUBLISHED,
-            published_at=newest - timedelta(weeks=index),
+            published_at=latest_time - timedelta(weeks=index),
             **fields,
         )
         for index, fields in enumerate(read_content_file("nutrition/articles.yaml"))
@@ -91,7 +93,7 @@ async def seed_missing_menus(database: AsyncSession, today: date) -> None:
 
 async def seed_nutrition(database: AsyncSession, image_keys: dict[str, str], today: date) -> None:
     if not await database.scalar(select(func.count(IngredientModel.id))):
-        newest = datetime.combine(today - timedelta(days=1), time(hour=6), UTC)
-        await seed_recipes(database, image_keys, newest)
-        seed_articles(database, image_keys, newest)
+        latest_time = get_latest_publication_time(today)
+        await seed_recipes(database, image_keys, latest_time)
+        seed_articles(database, image_keys, latest_time)
     await seed_missing_menus(database, today)

@@ -13,11 +13,11 @@ TODAY = date(2026, 1, 14)
 
 
 @pytest.fixture(autouse=True)
-def seed_sample_nutrition(settings, database):
+def sample_nutrition(settings, database):
     run_in_transaction(settings, seed_nutrition, store_artwork(settings.media_directory), TODAY)
 
 
-def test_later_start_adds_only_the_missing_weeks(settings, database):
+def test_second_seeding_adds_only_the_missing_weeks(settings, database):
     next_week = TODAY + timedelta(weeks=1)
     run_in_transaction(settings, seed_nutrition, store_artwork(settings.media_directory), next_week)
     assert sorted(database.scalars(select(MealPlanModel.week_start))) == [

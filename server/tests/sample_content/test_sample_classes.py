@@ -1,5 +1,6 @@
 from datetime import date
 from itertools import pairwise, product
+from random import Random
 
 import av
 import pytest
@@ -8,7 +9,7 @@ from dev.sample_videos import CLIP_PATHS, repeat_clip
 from dev.seed.classes import build_class_rows
 from ritma.accounts.models import Goal
 from ritma.catalogue.enums import Discipline, Level, Place
-from ritma.plans.generation import Candidate, PlanPreferences, generate_plan, list_slots
+from ritma.plans.generation import CandidateGroup, PlanPreferences, generate_schedule, list_slots
 
 
 @pytest.fixture(scope="module")
@@ -25,7 +26,7 @@ def test_content_is_deterministic(rows):
 
 
 @pytest.mark.parametrize("disciplines", [list(Discipline), *([item] for item in Discipline)])
-def test_neighbours_have_different_covers(rows, disciplines):
+def test_consecutive_classes_have_different_covers(rows, disciplines):
     covers = [row["cover_name"] for row in rows if row["discipline_id"] in disciplines]
     assert all(first != second for first, second in pairwise(covers))
 
@@ -39,13 +40,16 @@ def test_daily_plan_in_any_one_discipline_relaxes_no_rule(rows):
             places=[place],
             training_days=list(range(7)),
         )
-        candidates = [
-            Candidate(index, row["discipline_id"], row["duration_min"], row["intensity"], place)
+        groups = [
+            CandidateGroup(
+                {index}, row["discipline_id"], row["duration_min"], row["intensity"], place
+            )
             for index, row in enumerate(rows)
             if (row["level"], row["place"]) == (level, place)
         ]
-        schedule = generate_plan(preferences, candidates, date(2027, 1, 11))
-        assert [(item.discipline_id, item.duration_min) for item in schedule.values()] == [
+        schedule = generate_schedule(preferences, groups, date(2027, 1, 11), Random(0))
+        scheduled_rows = [rows[index] for index in schedule.values()]
+        assert [(row["discipline_id"], row["duration_min"]) for row in scheduled_rows] == [
             (slot.discipline, slot.duration_min)
             for slot in list_slots(preferences, date(2027, 1, 11))
         ]

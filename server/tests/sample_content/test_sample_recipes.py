@@ -37,8 +37,11 @@ def test_swap_changes_both_steps_and_ingredients():
     ]
 
 
-def test_there_are_over_200_distinct_recipes(recipes):
+def test_there_are_over_200_distinct_titles(recipes):
     assert len({recipe.title for recipe in recipes}) == len(recipes) > 200
+
+
+def test_ingredient_lists_are_unique(recipes):
     assert len({frozenset(recipe.ingredients) for recipe in recipes}) == len(recipes)
 
 

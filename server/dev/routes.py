@@ -1,6 +1,7 @@
-"""Routes that bypass email and the stores."""
+"""Routes that bypass email, the stores and the lifetime of a TV's pairing code."""
 
 from fastapi import APIRouter
+from sqlalchemy import func, update
 
 from dev.fake_store import set_entitlement_status
 from dev.seed.accounts import Scenario, apply_scenario
@@ -12,6 +13,7 @@ from ritma.accounts.users import get_or_create_user
 from ritma.billing.verifier import EntitlementStatus
 from ritma.core.schemas import LocalDate, Schema
 from ritma.dependencies import AppSettings, Database
+from ritma.tv.models import TvPairingModel
 
 router = APIRouter()
 
@@ -45,3 +47,10 @@ async def set_entitlement(
     body: DevEntitlement, principal: CurrentPrincipal, database: Database
 ) -> None:
     await set_entitlement_status(database, principal.user_id, body.status)
+
+
+@router.post("/tv-codes/{code}/expire", status_code=204)
+async def expire_tv_code(code: str, database: Database) -> None:
+    await database.execute(
+        update(TvPairingModel).where(TvPairingModel.code == code).values(expires_at=func.now())
+    )
