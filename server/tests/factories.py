@@ -74,8 +74,8 @@ class ContentFactory:
         return self.save_row(ProgramModel(**PUBLISHED | defaults | overrides))
 
 
-def request_plan(account, start_date="2027-01-11", plan_id=None):
-    account.patch("/profile", json=ANSWERS)
+def request_plan(account, start_date="2027-01-11", plan_id=None, **answers):
+    account.patch("/profile", json=ANSWERS | answers)
     return account.post("/plans", json={"id": plan_id or str(uuid4()), "startDate": start_date})
 
 

@@ -1,10 +1,8 @@
 """Class selection for a new plan. This module has no I/O."""
 
-from collections.abc import Sequence
+from collections import Counter
 from dataclasses import dataclass
 from datetime import date, timedelta
-from functools import partial
-from itertools import islice, product
 from random import Random
 from typing import NamedTuple
 
@@ -36,26 +34,14 @@ class PlanPreferences:
     training_days: list[int]
 
 
-class Candidate(NamedTuple):
-    id: int
-    discipline_id: Discipline
-    duration_min: int
-    intensity: int
-    place: Place
-
-
 class CandidateGroup(NamedTuple):
-    """Candidates that differ only in their ids."""
+    """The classes that share every attribute by which a class is chosen."""
 
-    ids: Sequence[int]
+    class_ids: set[int]
     discipline_id: Discipline
     duration_min: int
     intensity: int
     place: Place
-
-    def sample_candidates(self, max_count: int, random: Random) -> list[Candidate]:
-        ids = random.sample(sorted(self.ids), min(max_count, len(self.ids)))
-        return [Candidate(class_id, *self[1:]) for class_id in ids]
 
 
 class Slot(NamedTuple):
@@ -91,79 +77,64 @@ def list_slots(preferences: PlanPreferences, start_date: date) -> list[Slot]:
     return slots
 
 
-def rank_match(
-    slot: Slot, item: Candidate | CandidateGroup, *, is_repeat: bool = False
-) -> tuple[int, ...]:
-    """Return a sort key that is lowest for the closest match to `slot`."""
-    return (
-        abs(item.duration_min - slot.duration_min),
-        is_repeat,
-        item.place != slot.place,
-        abs(item.intensity - slot.intensity),
+def has_exact_matches(slots: list[Slot], groups: list[CandidateGroup]) -> bool:
+    """Return whether each slot's discipline and duration has more classes than can be blocked."""
+    class_counts = Counter[tuple[Discipline, int]]()
+    for group in groups:
+        class_counts[group.discipline_id, group.duration_min] += len(group.class_ids)
+    # A schedule has at most one class a day, so each day of the interval blocks at most one.
+    return all(
+        class_counts[slot.discipline, slot.duration_min] > REPEAT_INTERVAL_DAYS for slot in slots
     )
 
 
-def shortlist_candidates(
-    slots: list[Slot], groups: Sequence[CandidateGroup], random: Random
-) -> list[Candidate]:
-    """Return, in random order, each discipline's `len(slots)` closest matches to each slot.
-
-    A plan cannot use them up, so it matches as closely as one generated from all of `groups`.
-    """
-    distinct_slots = {(slot.duration_min, slot.intensity, slot.place): slot for slot in slots}
-    shortlist: set[Candidate] = set()
-    for slot, discipline in product(distinct_slots.values(), Discipline):
-        ranked_groups = sorted(
-            (group for group in groups if group.discipline_id == discipline),
-            key=partial(rank_match, slot),
-        )
-        matches = (
-            candidate
-            for group in ranked_groups
-            for candidate in group.sample_candidates(len(slots), random)
-        )
-        shortlist.update(islice(matches, len(slots)))
-    return random.sample(sorted(shortlist), len(shortlist))
+def rank_match(slot: Slot, group: CandidateGroup, scheduled_ids: set[int]) -> tuple[int, ...]:
+    """Return a sort key that is lowest for the closest match to `slot`."""
+    return (
+        abs(group.duration_min - slot.duration_min),
+        group.class_ids.issubset(scheduled_ids),
+        group.place != slot.place,
+        abs(group.intensity - slot.intensity),
+    )
 
 
-def select_candidate(
-    slot: Slot, pools: list[Sequence[Candidate]], last_scheduled: dict[int, date]
-) -> Candidate:
+def choose_class_id(
+    slot: Slot, pools: list[list[CandidateGroup]], schedule: dict[date, int], random: Random
+) -> int:
     """Return the closest match to `slot` from the first pool that has an allowed class."""
+    scheduled_ids = set(schedule.values())
     blocked_ids = {
         class_id
-        for class_id, day in last_scheduled.items()
+        for day, class_id in schedule.items()
         if (slot.date - day).days <= REPEAT_INTERVAL_DAYS
     }
     for pool in pools:
-        if allowed := [candidate for candidate in pool if candidate.id not in blocked_ids]:
-            return min(
-                allowed,
-                key=lambda item: rank_match(slot, item, is_repeat=item.id in last_scheduled),
-            )
+        if allowed_groups := [group for group in pool if not group.class_ids.issubset(blocked_ids)]:
+            class_ids = min(
+                allowed_groups,
+                key=lambda group: (rank_match(slot, group, scheduled_ids), random.random()),
+            ).class_ids
+            return random.choice(sorted((class_ids - scheduled_ids) or (class_ids - blocked_ids)))
     raise ConflictError(
         "not_enough_classes",
         "We don’t have enough classes for those answers yet. Try fewer days or another level.",
     )
 
 
-def generate_plan(
-    preferences: PlanPreferences, candidates: Sequence[Candidate], start_date: date
-) -> dict[date, Candidate]:
-    """Choose a class for each training date.
+def generate_schedule(
+    preferences: PlanPreferences, groups: list[CandidateGroup], start_date: date, random: Random
+) -> dict[date, int]:
+    """Return a class id for each training date.
 
-    `candidates` must already match her level and places. Their order breaks ties.
+    `groups` must already match the level and places of `preferences`. `random` breaks ties.
     """
-    by_discipline = {
-        discipline: [item for item in candidates if item.discipline_id == discipline]
+    groups_by_discipline = {
+        discipline: [group for group in groups if group.discipline_id == discipline]
         for discipline in preferences.disciplines
     }
-    preferred = [item for item in candidates if item.discipline_id in by_discipline]
-    last_scheduled: dict[int, date] = {}
-    schedule = {}
+    preferred_groups = [group for group in groups if group.discipline_id in groups_by_discipline]
+    schedule: dict[date, int] = {}
     for slot in list_slots(preferences, start_date):
-        pools = [by_discipline[slot.discipline], preferred, candidates]
-        candidate = select_candidate(slot, pools, last_scheduled)
-        last_scheduled[candidate.id] = slot.date
-        schedule[slot.date] = candidate
+        pools = [groups_by_discipline[slot.discipline], preferred_groups, groups]
+        schedule[slot.date] = choose_class_id(slot, pools, schedule, random)
     return schedule
