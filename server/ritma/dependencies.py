@@ -51,7 +51,7 @@ SessionFactory = Annotated[async_sessionmaker[AsyncSession], Depends(get_session
 
 
 async def use_autocommit(database: Database) -> None:
-    """Save the BEGIN and COMMIT round trips of routes that neither write nor lock.
+    """Save the BEGIN and COMMIT round trips of routes whose statements are independent.
 
     It must precede every dependency that runs a query.
     """

@@ -1,9 +1,8 @@
 """The class list. Each combination of filters has one statement, which is built only once."""
 
 from functools import lru_cache
-from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Select, Text, any_, bindparam, func, select, tuple_
+from sqlalchemy import ColumnElement, Integer, Text, any_, bindparam, func, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +10,7 @@ from ritma.catalogue.classes import select_class_items
 from ritma.catalogue.models import ClassModel
 from ritma.catalogue.schemas import ClassFilters, ClassPage, ClassPageQuery, DurationBand
 from ritma.core.pagination import Cursor
-from ritma.core.rows import fetch_rows
+from ritma.core.rows import RowSelect, fetch_rows
 from ritma.core.schemas import ContentId, Timestamp
 from ritma.core.search import build_search_conditions, load_spellings
 
@@ -79,7 +78,7 @@ async def build_conditions(
 
 
 @lru_cache(maxsize=256)
-def select_class_page(base_url: str, *conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+def select_class_page(base_url: str, *conditions: ColumnElement[bool]) -> RowSelect:
     newest_first = (ClassModel.published_at.desc(), ClassModel.id.desc())
     # Selecting the ids first lets PostgreSQL skip non-matching classes within the covering index.
     page_ids = (

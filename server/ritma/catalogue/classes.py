@@ -1,22 +1,31 @@
 from collections.abc import Collection
 from functools import lru_cache
-from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Integer, Select, and_, any_, func, literal, select
+from sqlalchemy import (
+    ARRAY,
+    Integer,
+    any_,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.catalogue.models import ClassModel, CoachModel
 from ritma.catalogue.schemas import ClassDetail, ClassItem
 from ritma.core.errors import InvalidFieldError, NotFoundError
-from ritma.core.rows import fetch_rows
+from ritma.core.rows import RowSelect, fetch_rows
 from ritma.media.images import select_image_url
 from ritma.media.video_storage import STREAM_FILE, VIDEO_FILE
 from ritma.media.video_urls import build_preview_url, sign_video_directory_url
 from ritma.settings import Settings
 
+# Unlike IN, an array parameter keeps the SQL constant, so that its statement stays prepared.
+HAS_REQUESTED_ID = ClassModel.id == any_(bindparam("class_ids", type_=ARRAY(Integer)))
+
 
 @lru_cache(maxsize=8)
-def select_class_items(base_url: str) -> Select[*tuple[Any, ...]]:
+def select_class_items(base_url: str) -> RowSelect:
     """Return a statement whose columns are the fields of `ClassItem`."""
     return select(
         ClassModel.id,
@@ -36,16 +45,16 @@ def select_class_items(base_url: str) -> Select[*tuple[Any, ...]]:
     ).join(ClassModel.coach)
 
 
-def is_released_in(class_ids: Collection[int]) -> ColumnElement[bool]:
-    # Unlike IN, an array parameter keeps the SQL constant, so that its statement stays prepared.
-    id_array = literal(list(class_ids), ARRAY(Integer))
-    return and_(ClassModel.id == any_(id_array), ClassModel.is_released())
+@lru_cache(maxsize=8)
+def select_released_class_items(base_url: str) -> RowSelect:
+    return select_class_items(base_url).where(HAS_REQUESTED_ID, ClassModel.is_released())
 
 
 async def load_class_items(
     database: AsyncSession, *, base_url: str, class_ids: Collection[int]
 ) -> list[ClassItem]:
-    rows = await fetch_rows(database, select_class_items(base_url).where(is_released_in(class_ids)))
+    statement = select_released_class_items(base_url)
+    rows = await fetch_rows(database, statement, {"class_ids": list(class_ids)})
     return [ClassItem.model_validate(row) for row in rows]
 
 
@@ -79,6 +88,9 @@ async def require_released_classes(
     database: AsyncSession, class_ids: set[int], *, field: str
 ) -> None:
     """Raise `InvalidFieldError` for `field` unless every id refers to a released class."""
-    released_count = await database.scalar(select(func.count()).where(is_released_in(class_ids)))
+    released_count = await database.scalar(
+        select(func.count()).where(HAS_REQUESTED_ID, ClassModel.is_released()),
+        {"class_ids": list(class_ids)},
+    )
     if released_count != len(class_ids):
         raise InvalidFieldError(field, "Input should be the id of an available class")

@@ -1,16 +1,15 @@
-from typing import Any
-
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.catalogue.models import CoachModel
 from ritma.catalogue.schemas import Coach, CoachPage
 from ritma.core.errors import NotFoundError
 from ritma.core.pagination import PageQuery, fetch_offset_page
+from ritma.core.rows import RowSelect
 from ritma.media.images import select_image_url
 
 
-def select_coaches(base_url: str) -> Select[*tuple[Any, ...]]:
+def select_coaches(base_url: str) -> RowSelect:
     return select(
         CoachModel.id,
         CoachModel.display_name,

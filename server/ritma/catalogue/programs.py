@@ -1,6 +1,4 @@
-from typing import Any
-
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.catalogue.classes import load_class_items
@@ -8,10 +6,11 @@ from ritma.catalogue.models import ProgramModel, ProgramSessionModel
 from ritma.catalogue.schemas import ProgramDetail, ProgramPage, ProgramSession
 from ritma.core.errors import NotFoundError
 from ritma.core.pagination import PageQuery, fetch_offset_page
+from ritma.core.rows import RowSelect
 from ritma.media.images import select_image_url
 
 
-def select_programs(base_url: str) -> Select[*tuple[Any, ...]]:
+def select_programs(base_url: str) -> RowSelect:
     return (
         select(
             ProgramModel.id,

@@ -1,12 +1,11 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from typing import Annotated, Any, Self
+from typing import Annotated, Self
 
 from pydantic import BaseModel, Field
-from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.core.errors import InvalidFieldError
-from ritma.core.rows import fetch_rows
+from ritma.core.rows import RowSelect, fetch_rows
 from ritma.core.schemas import Schema
 
 
@@ -34,7 +33,7 @@ class OffsetCursor(Cursor):
 
 
 async def fetch_offset_page(
-    database: AsyncSession, statement: Select[*tuple[Any, ...]], query: PageQuery
+    database: AsyncSession, statement: RowSelect, query: PageQuery
 ) -> dict[str, object]:
     """Return `items` and `next_cursor` for an ordered `statement` over a small table."""
     offset = 0 if query.cursor is None else OffsetCursor.decode_text(query.cursor).offset

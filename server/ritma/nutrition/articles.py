@@ -1,10 +1,9 @@
-from typing import Any
-
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.core.errors import NotFoundError
 from ritma.core.pagination import PageQuery, fetch_offset_page
+from ritma.core.rows import RowSelect
 from ritma.media.images import select_image_url
 from ritma.nutrition.models import ArticleModel
 from ritma.nutrition.schemas import Article, ArticlePage
@@ -12,7 +11,7 @@ from ritma.nutrition.schemas import Article, ArticlePage
 WORDS_PER_MINUTE = 200.0
 
 
-def select_summaries(base_url: str) -> Select[*tuple[Any, ...]]:
+def select_summaries(base_url: str) -> RowSelect:
     word_count = func.cardinality(func.regexp_split_to_array(ArticleModel.body, r"\s+"))
     return select(
         ArticleModel.id,

@@ -2,11 +2,12 @@ from collections import defaultdict
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, select
+from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ritma.core.errors import NotFoundError
 from ritma.core.pagination import fetch_offset_page
+from ritma.core.rows import RowSelect
 from ritma.core.search import build_search_conditions, load_spellings
 from ritma.media.images import select_image_url
 from ritma.nutrition.models import IngredientModel, RecipeIngredientModel, RecipeModel
@@ -19,7 +20,7 @@ from ritma.nutrition.schemas import (
 )
 
 
-def select_previews(base_url: str) -> Select[*tuple[Any, ...]]:
+def select_previews(base_url: str) -> RowSelect:
     return select(
         RecipeModel.id,
         RecipeModel.title,
@@ -28,7 +29,7 @@ def select_previews(base_url: str) -> Select[*tuple[Any, ...]]:
     )
 
 
-def select_summaries(base_url: str) -> Select[*tuple[Any, ...]]:
+def select_summaries(base_url: str) -> RowSelect:
     return select_previews(base_url).add_columns(
         RecipeModel.diet_tags,
         RecipeModel.duration_min,

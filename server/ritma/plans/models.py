@@ -45,6 +45,9 @@ class PlannedSessionModel(Base):
     origin: Mapped[SessionOrigin]
 
 
+SESSION_ORDER = (PlannedSessionModel.scheduled_date, PlannedSessionModel.sort_index)
+
+
 class PlanModel(Base):
     __tablename__ = "plans"
     __table_args__ = (
@@ -72,7 +75,5 @@ class PlanModel(Base):
     applied_operation_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
 
     sessions: Mapped[list[PlannedSessionModel]] = relationship(
-        cascade="all, delete-orphan",
-        lazy="joined",
-        order_by=(PlannedSessionModel.scheduled_date, PlannedSessionModel.sort_index),
+        cascade="all, delete-orphan", lazy="joined", order_by=SESSION_ORDER
     )

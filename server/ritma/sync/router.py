@@ -1,17 +1,17 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
 from ritma.accounts.dependencies import CurrentPrincipal
 from ritma.accounts.sessions import renew_session
-from ritma.dependencies import BaseUrl, Database
+from ritma.dependencies import BaseUrl, Database, use_autocommit
 from ritma.sync.schemas import Snapshot
 from ritma.sync.service import load_snapshot
 
 router = APIRouter(tags=["member"])
 
 
-@router.get("/sync")
+@router.get("/sync", dependencies=[Depends(use_autocommit)])
 async def get_snapshot(
     principal: CurrentPrincipal,
     database: Database,
