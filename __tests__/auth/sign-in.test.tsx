@@ -33,7 +33,7 @@ async function openLinkWhileRunning(url) {
   await act(async () => listeners.forEach((listener) => listener({ url })));
 }
 
-function serveProfile(changes) {
+function mockProfile(changes) {
   const profile = { ...buildSnapshot().profile, ...changes };
   mockSnapshot(buildSnapshot({ profile }));
 }
@@ -45,7 +45,7 @@ beforeEach(() => {
   Linking.getInitialURL.mockResolvedValue(null);
   apiMock.onPost('/auth/email-link').reply(204);
   apiMock.onPost('/auth/email-link/verify').reply(200, { token: 'token', userId: 'hannah' });
-  serveProfile({});
+  mockProfile({});
 });
 
 it('requires the disclaimer', async () => {
@@ -93,14 +93,14 @@ it.each([LINK, 'ritma://sign-in?token=abc-123'])('signs in with %s while it runs
 });
 
 it('sends a new user to the questionnaire', async () => {
-  serveProfile({ goal: null, disclaimerAcceptedAt: null });
+  mockProfile({ goal: null, disclaimerAcceptedAt: null });
   await requestLink();
   await openLinkWhileRunning(LINK);
   expect(await screen.findByText('Step 1 of 5')).toBeOnTheScreen();
 });
 
 it('asks for the disclaimer when a new user opens her link on another device', async () => {
-  serveProfile({ goal: null, disclaimerAcceptedAt: null });
+  mockProfile({ goal: null, disclaimerAcceptedAt: null });
   Linking.getInitialURL.mockResolvedValue(LINK);
   await renderApp();
   expect(await screen.findByText('Your health comes first')).toBeOnTheScreen();

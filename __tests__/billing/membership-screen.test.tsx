@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
+import { pressControl } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { MembershipScreen } from '@/app/billing/membership-screen';
 
@@ -30,15 +31,20 @@ it.each([
 ])('opens the subscription page of the %s store that bills her', async (store, expectedUrl) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderMembership({ store });
-  await userEvent.press(screen.getByRole('link', { name: /Manage in/ }));
+  await pressControl('link', /Manage in/);
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });
 
 it('shows the URL when the device cannot open it', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler'));
   await renderMembership({});
-  await userEvent.press(screen.getByRole('link', { name: /Manage in/ }));
+  await pressControl('link', /Manage in/);
   expect(await screen.findByText(/couldn’t open https:\/\/apps.apple.com/)).toBeOnTheScreen();
+});
+
+it('offers a change of term for this store’s subscription', async () => {
+  await renderMembership({ store: 'apple' });
+  expect(screen.getByText('Change how often you pay')).toBeOnTheScreen();
 });
 
 it('offers no change of term for the other store’s subscription', async () => {

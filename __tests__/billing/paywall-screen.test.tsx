@@ -1,9 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
-import { advanceTime, pressButton } from '@/__tests__/support/interactions';
+import { advanceTime, pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { PaywallScreen } from '@/app/billing/paywall-screen';
 import { SLOW_NOTICE_DELAY_MS } from '@/components/billing/slow-store-notice';
@@ -41,12 +41,24 @@ it('promises no trial that the store does not offer', async () => {
   expect(screen.getByRole('button', { name: 'Subscribe for £34.99' })).toBeOnTheScreen();
 });
 
-it('buys the selected term and goes back', async () => {
-  const { onNavigate } = await renderPaywall();
-  await userEvent.press(screen.getByRole('radio', { name: /Monthly/ }));
-  await pressButton('Subscribe for £14.99');
-  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined));
-  expect(listRequestBodies('post', '/billing')).toMatchObject([{ receipt: 'fake:active:monthly' }]);
+describe('buying the monthly term', () => {
+  let onNavigate;
+
+  beforeEach(async () => {
+    ({ onNavigate } = await renderPaywall());
+    await pressControl('radio', /Monthly/);
+    await pressButton('Subscribe for £14.99');
+  });
+
+  it('sends that term’s receipt', () => {
+    expect(listRequestBodies('post', '/billing')).toMatchObject([
+      { receipt: 'fake:active:monthly' },
+    ]);
+  });
+
+  it('closes the Paywall', () => {
+    expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
+  });
 });
 
 it('does not charge her if she has subscribed on another device', async () => {
@@ -105,6 +117,6 @@ it('does not sell a member her current term', async () => {
 it('opens the configured terms', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderPaywall();
-  await userEvent.press(screen.getByRole('link', { name: 'Terms' }));
+  await pressControl('link', 'Terms');
   expect(openUrl).toHaveBeenCalledWith('https://ritma.test/terms');
 });

@@ -61,9 +61,13 @@ describe('purchase', () => {
     });
   });
 
-  it('returns the entitlement that the server grants for the receipt', async () => {
-    expect(await billing.purchase('quarterly')).toEqual({ status: 'verified', entitlement });
+  it('sends the receipt to the server', async () => {
+    await billing.purchase('quarterly');
     expect(listRequestBodies('post', '/billing')).toEqual([{ store: 'apple', receipt: 'signed' }]);
+  });
+
+  it('returns the entitlement that the server grants', async () => {
+    expect(await billing.purchase('quarterly')).toEqual({ status: 'verified', entitlement });
   });
 
   it('finishes a verified transaction', async () => {

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildClass,
@@ -8,7 +8,7 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
-import { advanceTime, pressButton } from '@/__tests__/support/interactions';
+import { advanceTime, pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { BoardScreen } from '@/app/board/board-screen';
 
@@ -50,7 +50,7 @@ it('offers a new plan as soon as nothing is pending', async () => {
 
 it('shows the day that is selected in the week strip', async () => {
   await renderBoard([buildSession('a', '2027-01-13')]);
-  await userEvent.press(screen.getByRole('radio', { name: /Wednesday,? 13 January/ }));
+  await pressControl('radio', /Wednesday,? 13 January/);
   expect(screen.getByText('Wednesday at 18:30')).toBeOnTheScreen();
 });
 

@@ -11,10 +11,10 @@ beforeEach(async () => {
   account = await signIn();
 });
 
-it('drops a damaged operation and sends the one after it', async () => {
-  const damagedOperation = { type: 'logWorkout', log: null };
+it('drops a corrupt operation and sends the one after it', async () => {
+  const corruptOperation = { type: 'logWorkout', log: null };
   const nameChange = { type: 'updateProfile', changes: { displayName: 'Han' } };
-  account.memberStore.setState({ outbox: [damagedOperation, nameChange] });
+  account.memberStore.setState({ outbox: [corruptOperation, nameChange] });
   await reloadMemberData(account);
   expect(apiMock.history.post).toHaveLength(0);
   expect(apiMock.history.patch).toHaveLength(1);

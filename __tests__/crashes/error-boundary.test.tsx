@@ -23,7 +23,7 @@ function GuardedLogCount() {
   );
 }
 
-/** Renders with a damaged snapshot on the device and an intact one on the server. */
+/** Renders with a corrupt snapshot on the device and a valid one on the server. */
 async function renderCrash() {
   const snapshot = buildSnapshot({ workoutLogs: null });
   const result = await renderScreen(GuardedLogCount, { snapshot });
@@ -36,9 +36,13 @@ async function renderCrash() {
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 
-it('reports the error and apologizes', async () => {
-  const { services } = await renderCrash();
+it('shows the crash screen', async () => {
+  await renderCrash();
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
+it('reports the error', async () => {
+  const { services } = await renderCrash();
   expect(services.reportError).toHaveBeenCalledWith(expect.any(TypeError));
 });
 

@@ -28,7 +28,7 @@ function ControlsScreen() {
 async function renderControls(snapshotOverrides = {}, services = {}) {
   const snapshot = buildSnapshot({ favourites, ...snapshotOverrides });
   const result = await renderScreen(ControlsScreen, { snapshot, services });
-  return { ...result, files: result.services.downloadStorage };
+  return { ...result, storage: result.services.downloadStorage };
 }
 
 beforeEach(() => {
@@ -38,38 +38,38 @@ beforeEach(() => {
 
 describe('the Download tile', () => {
   it('shows progress', async () => {
-    const { files } = await renderControls();
+    const { storage } = await renderControls();
     await pressButton('Download');
-    act(() => files.transfers[0].onProgress(64 * BYTES_PER_MB));
+    act(() => storage.transfers[0].onProgress(64 * BYTES_PER_MB));
     expect(screen.getByText('Download 64%')).toBeOnTheScreen();
   });
 
   it('cancels a download in progress', async () => {
-    const { files } = await renderControls();
+    const { storage } = await renderControls();
     await pressButton('Download');
     await pressButton('Download 0%. Cancel');
-    expect(files.transfers[0].signal.aborted).toBe(true);
+    expect(storage.transfers[0].signal.aborted).toBe(true);
     expect(screen.getByText('Download')).toBeOnTheScreen();
   });
 
   it('offers to favourite a class first', async () => {
-    const { files, getMemberData } = await renderControls({ favourites: [] });
+    const { storage, getMemberData } = await renderControls({ favourites: [] });
     await pressButton('Download');
     await pressButton('Add and download');
     expect(getMemberData().favourites).toMatchObject([{ classId: 1 }]);
-    expect(files.transfers).toHaveLength(1);
+    expect(storage.transfers).toHaveLength(1);
   });
 
   it('downloads nothing if she declines to favourite the class', async () => {
-    const { files } = await renderControls({ favourites: [] });
+    const { storage } = await renderControls({ favourites: [] });
     await pressButton('Download');
     await pressButton('Cancel');
-    expect(files.transfers).toEqual([]);
+    expect(storage.transfers).toEqual([]);
   });
 
   it('says "Not enough space"', async () => {
-    const { files } = await renderControls();
-    files.device.freeBytes = 250 * BYTES_PER_MB;
+    const { storage } = await renderControls();
+    storage.device.freeBytes = 250 * BYTES_PER_MB;
     await pressButton('Download');
     expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
   });
@@ -96,12 +96,12 @@ describe('the Download tile', () => {
 it.each(['Download', 'Download this week'])(
   '"%s" opens the Paywall for a visitor',
   async (name) => {
-    const { onNavigate, files } = await renderControls({
+    const { onNavigate, storage } = await renderControls({
       entitlement: buildEntitlement({ status: 'none' }),
     });
     await pressButton(name);
     expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
-    expect(files.transfers).toEqual([]);
+    expect(storage.transfers).toEqual([]);
   },
 );
 
@@ -114,12 +114,12 @@ describe('"Download this week"', () => {
   });
 
   it('queues the classes that fit, and says that the rest do not', async () => {
-    const { files } = await renderControls();
-    files.device.freeBytes = 350 * BYTES_PER_MB;
+    const { storage } = await renderControls();
+    storage.device.freeBytes = 350 * BYTES_PER_MB;
     await pressButton('Download this week');
-    files.transfers[0].completeTransfer();
+    storage.transfers[0].completeTransfer();
     await advanceTime();
-    expect([...files.localPaths]).toEqual(['hannah/1.mp4']);
+    expect([...storage.localPaths]).toEqual(['hannah/1.mp4']);
     expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
   });
 });
@@ -135,13 +135,13 @@ describe('removing a favourite', () => {
     ['Remove', 0],
     ['Cancel', 1],
   ])('with a download, answered "%s", leaves %d favourite and file', async (answer, expected) => {
-    const { files, getMemberData } = await renderControls(
+    const { storage, getMemberData } = await renderControls(
       {},
       { downloadStorage: await storeReadyDownload() },
     );
     await pressButton('Favourite');
     await pressButton(answer);
     expect(getMemberData().favourites).toHaveLength(expected);
-    expect(files.localPaths.size).toBe(expected);
+    expect(storage.localPaths.size).toBe(expected);
   });
 });

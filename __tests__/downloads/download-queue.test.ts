@@ -10,7 +10,7 @@ import { createDownloadQueue } from '@/lib/downloads/download-queue';
 import { BYTES_PER_MB } from '@/lib/downloads/sizes';
 import { openStorage } from '@/lib/storage/key-value-storage';
 
-let files;
+let storage;
 let queue;
 let stopQueue;
 
@@ -20,7 +20,12 @@ const getDownloads = () => queue.store.getState().downloads;
 async function launchQueue(userId = 'hannah') {
   stopQueue?.();
   const account = { userId, storage: openStorage(`account.${userId}`) };
-  queue = createDownloadQueue({ account, files, onSettled: jest.fn(), reportError: jest.fn() });
+  queue = createDownloadQueue({
+    account,
+    files: storage,
+    onSettled: jest.fn(),
+    reportError: jest.fn(),
+  });
   stopQueue = queue.startQueue();
   await advanceTime();
 }
@@ -32,14 +37,14 @@ async function requestDownload(classItem = mockPlayableClass()) {
 }
 
 async function completeLatestTransfer() {
-  files.transfers.at(-1).completeTransfer();
+  storage.transfers.at(-1).completeTransfer();
   await advanceTime();
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
   configureApi({ apiUrl: '', getToken: () => 'token', onUnauthorized: jest.fn() });
-  files = createFakeDownloadStorage();
+  storage = createFakeDownloadStorage();
   await launchQueue();
 });
 
@@ -56,10 +61,10 @@ describe('queue', () => {
     await requestDownload();
     await requestDownload();
     await completeLatestTransfer();
-    expect(files.transfers).toHaveLength(1);
+    expect(storage.transfers).toHaveLength(1);
   });
 
-  it('moves on after a cancellation', async () => {
+  it('starts the next class after a cancellation', async () => {
     await requestDownload();
     await requestDownload(mockPlayableClass({ id: 2 }));
     await queue.removeDownload(1);
@@ -89,27 +94,27 @@ describe('free space', () => {
     [300, true],
     [299, false],
   ])('of %d MB accepts a 100 MB class: %s', async (freeMb, expected) => {
-    files.device.freeBytes = freeMb * BYTES_PER_MB;
+    storage.device.freeBytes = freeMb * BYTES_PER_MB;
     expect(await requestDownload()).toBe(expected);
   });
 
   it('of 900 MB refuses a second 500 MB class while the first is queued', async () => {
-    files.device.freeBytes = 900 * BYTES_PER_MB;
+    storage.device.freeBytes = 900 * BYTES_PER_MB;
     await requestDownload(mockPlayableClass({ sizeMb: 500 }));
     expect(await requestDownload(mockPlayableClass({ id: 2, sizeMb: 500 }))).toBe(false);
   });
 
-  it('is not charged twice for bytes that have already arrived', async () => {
+  it('does not count downloaded bytes twice', async () => {
     await requestDownload(mockPlayableClass({ sizeMb: 500 }));
-    files.transfers[0].onProgress(400 * BYTES_PER_MB);
-    files.device.freeBytes = 400 * BYTES_PER_MB;
+    storage.transfers[0].onProgress(400 * BYTES_PER_MB);
+    storage.device.freeBytes = 400 * BYTES_PER_MB;
     expect(await requestDownload(mockPlayableClass({ id: 2 }))).toBe(true);
   });
 
   it('is checked again when a queued class starts', async () => {
     await requestDownload();
     await requestDownload(mockPlayableClass({ id: 2 }));
-    files.device.freeBytes = 250 * BYTES_PER_MB;
+    storage.device.freeBytes = 250 * BYTES_PER_MB;
     await completeLatestTransfer();
     expect(getDownloads()[1]).toMatchObject({ state: 'failed', failure: 'noSpace' });
   });
@@ -141,10 +146,10 @@ describe('failures', () => {
 
   it('are retried with a newly signed URL', async () => {
     await requestDownload();
-    files.transfers[0].failTransfer();
+    storage.transfers[0].failTransfer();
     await advanceTime();
     await requestDownload(mockPlayableClass({ videoUrl: 'https://api.test/renewed.mp4' }));
-    expect(files.transfers[1].url).toBe('https://api.test/renewed.mp4');
+    expect(storage.transfers[1].url).toBe('https://api.test/renewed.mp4');
   });
 });
 
@@ -170,7 +175,7 @@ describe('after a restart', () => {
     });
 
     it('has failed if its file is missing', async () => {
-      files.localPaths.clear();
+      storage.localPaths.clear();
       await launchQueue();
       expect(getDownloads()).toMatchObject([{ state: 'failed', failure: 'fileMissing' }]);
     });
@@ -183,7 +188,7 @@ describe('after a restart', () => {
     it('is deleted if the stored list is unreadable', async () => {
       await AsyncStorage.setItem(DOWNLOADS_KEY, '{"state": {"downl');
       await launchQueue();
-      expect(files.localPaths.size).toBe(0);
+      expect(storage.localPaths.size).toBe(0);
     });
   });
 });

@@ -3,7 +3,7 @@ import { buildClass } from '@/__tests__/support/builders';
 import type { ClassItem, ProgramDetail } from '@/lib/api/generated';
 
 export const CLASS_LIST_URL = /^\/classes(\?|$)/;
-export const CLASS_COUNT_URL = /^\/classes\/count/;
+const CLASS_COUNT_URL = /^\/classes\/count/;
 
 export const pilates = buildClass();
 export const yoga = buildClass({ id: 2, title: 'Evening Slow Flow', disciplineId: 'yoga' });
@@ -37,7 +37,7 @@ export function parseQuery(url: string) {
     .filter((parameter) => parameter !== '' && parameter !== 'q=');
 }
 
-/** Answers class lists and counts with `getClasses`, which receives "name=value" parameters. */
+/** Mocks class lists and counts with `getClasses`, which receives "name=value" parameters. */
 export function mockClasses(getClasses: (parameters: string[]) => ClassItem[]) {
   apiMock.onGet(CLASS_LIST_URL).reply(({ url }) => [200, buildPage(getClasses(parseQuery(url)))]);
   apiMock

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pilates } from '@/__tests__/explore/catalogue-mock';
 import { playForSeconds, startPlayback } from '@/__tests__/player/render-player';
@@ -10,7 +10,7 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
-import { advanceTime, pressButton } from '@/__tests__/support/interactions';
+import { advanceTime, pressButton, pressControl } from '@/__tests__/support/interactions';
 import {
   buildPlayableClass,
   mockPlayableClass,
@@ -73,7 +73,7 @@ it('favourites the class while offline', async () => {
   onlineManager.setOnline(false);
   apiMock.onGet('/classes/1').networkError();
   await renderDetail();
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Favourite' }));
+  await pressControl('checkbox', 'Favourite');
   expect(screen.getByRole('checkbox', { name: 'Favourite' })).toBeChecked();
 });
 

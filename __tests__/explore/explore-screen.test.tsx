@@ -12,7 +12,7 @@ import {
   yoga,
 } from '@/__tests__/explore/catalogue-mock';
 import { apiMock } from '@/__tests__/support/api-mock';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressControl } from '@/__tests__/support/interactions';
 import { storeReadyDownload } from '@/__tests__/support/playback';
 import { createPendingPromise } from '@/__tests__/support/promises';
 import { renderScreen } from '@/__tests__/support/render-screen';
@@ -77,7 +77,7 @@ describe('browsing', () => {
     expect(screen.getAllByText(hiit.title)).toHaveLength(1);
   });
 
-  it('still lists classes when programs fail to load', async () => {
+  it('omits "Programs" when they fail to load', async () => {
     apiMock.onGet('/programs').reply(500);
     await renderExplore();
     expect(screen.queryByText('Programs')).not.toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe('search', () => {
     expect(screen.getByText(pilates.title)).toBeOnTheScreen();
   });
 
-  it('survives a late layout event from a tile that the search removed', async () => {
+  it('ignores a late layout event from a tile that the search removed', async () => {
     await renderExplore();
     const [secondCell] = screen.root.findAll(({ props }) => props.index === 1 && props.onLayout);
     const { onLayout } = secondCell.props;
@@ -130,14 +130,14 @@ describe('search', () => {
 describe('filters', () => {
   it('filters by a discipline chip', async () => {
     await renderExplore();
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Yoga' }));
+    await pressControl('checkbox', 'Yoga');
     await screen.findByText('1 class');
     expect(screen.queryByText(pilates.title)).not.toBeOnTheScreen();
   });
 
   it('offers to clear filters without results', async () => {
     await renderExplore();
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Barre' }));
+    await pressControl('checkbox', 'Barre');
     await screen.findByText('No classes match');
     await pressButton('Clear filters');
     expect(await screen.findByText(pilates.title)).toBeOnTheScreen();
@@ -175,7 +175,7 @@ describe('filters', () => {
 
   it('shows the number of selected values on the filter button', async () => {
     await renderExplore();
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Yoga' }));
+    await pressControl('checkbox', 'Yoga');
     expect(screen.getByRole('button', { name: 'Filters, 1 selected' })).toBeOnTheScreen();
   });
 
@@ -189,7 +189,7 @@ describe('filters', () => {
 
   it('resets the sheet', async () => {
     await renderExplore();
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Yoga' }));
+    await pressControl('checkbox', 'Yoga');
     await pressButton(/^Filters/);
     await pressButton('Reset');
     expect(await screen.findByText('Show 2 classes')).toBeOnTheScreen();
@@ -218,7 +218,7 @@ describe('offline', () => {
 
   it('filters her downloads', async () => {
     await renderOfflineWithDownload();
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Yoga' }));
+    await pressControl('checkbox', 'Yoga');
     expect(screen.getByText('No classes match')).toBeOnTheScreen();
   });
 

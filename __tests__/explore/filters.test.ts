@@ -31,13 +31,13 @@ describe.each([
   ['equipment', 'mat', 'bike'],
   ['level', 'intermediate', 'advanced'],
   ['place', 'home', 'gym'],
-])('the %s filter', (name, ownValue, otherValue) => {
+])('the %s filter', (name, matchingValue, otherValue) => {
   it('rejects a class with another value', () => {
     expect(isMatch({}, { [name]: [otherValue] })).toBe(false);
   });
 
   it('treats its values as alternatives', () => {
-    expect(isMatch({}, { [name]: [otherValue, ownValue] })).toBe(true);
+    expect(isMatch({}, { [name]: [otherValue, matchingValue] })).toBe(true);
   });
 });
 

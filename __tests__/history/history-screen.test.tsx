@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '@/__tests__/support/api-mock';
 import { buildClass, buildSnapshot } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { HistoryScreen } from '@/app/history/history-screen';
 
@@ -15,7 +15,7 @@ function renderHistory({ classCount = 1, ...overrides } = {}) {
 }
 
 function openClassesTab() {
-  return userEvent.press(screen.getByRole('tab', { name: 'Classes' }));
+  return pressControl('tab', 'Classes');
 }
 
 it('describes the weekly chart to screen readers', async () => {

@@ -2,7 +2,7 @@ import { apiMock } from '@/__tests__/support/api-mock';
 import type { MealPlan, Recipe, RecipeIngredient, Unit } from '@/lib/api/generated';
 import { listDates } from '@/lib/dates/date-key';
 
-export const INGREDIENTS = {
+const INGREDIENTS = {
   flour: { ingredientId: 1, name: 'Flour', pluralName: null, aisle: 'cupboard' },
   tomato: { ingredientId: 2, name: 'Tomato', pluralName: 'Tomatoes', aisle: 'produce' },
   milk: { ingredientId: 3, name: 'Milk', pluralName: null, aisle: 'dairyAndEggs' },

@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMealPlan, buildRecipe, mockMealPlans } from '@/__tests__/nutrition/builders';
 import { buildEntitlement, buildSnapshot } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { MealPlanScreen } from '@/app/nutrition/meal-plan-screen';
 import { BoardMenuSection } from '@/components/nutrition/board-menu-section';
@@ -21,7 +21,7 @@ it('totals the energy and protein of the day', async () => {
 it('opens a recipe of the selected day', async () => {
   mockMealPlans(buildMealPlan([pilaf, soup]));
   const { onNavigate } = await renderScreen(MealPlanScreen);
-  await userEvent.press(screen.getByRole('tab', { name: /Tuesday/ }));
+  await pressControl('tab', /Tuesday/);
   await pressButton(/Tomato Soup/);
   expect(onNavigate).toHaveBeenCalledWith('Recipe', { recipeId: soup.id });
 });
@@ -69,5 +69,5 @@ it('shows only upcoming meals on the Board', async () => {
   mockMealPlans(plan);
   await renderScreen(BoardMenuSection);
   expect(await screen.findByText('Tonight · Dinner · 620 kcal')).toBeOnTheScreen();
-  expect(screen.queryByText('Onion Pilaf')).toBeNull();
+  expect(screen.queryByText('Onion Pilaf')).not.toBeOnTheScreen();
 });

@@ -31,11 +31,19 @@ it('replaces earlier characters with a pasted code', async () => {
   expect(getCodeField()).toHaveDisplayValue('K7M4QX');
 });
 
-it('approves the TV once she confirms', async () => {
-  apiMock.onPost(APPROVE_PATH).reply(200, { deviceName: 'LG TV' });
-  await submitCode(' k7m-4qx ');
-  expect(await screen.findByText('Your TV is connected')).toBeOnTheScreen();
-  expect(listRequestBodies('post', APPROVE_PATH)).toEqual([{ code: 'K7M4QX' }]);
+describe('a confirmed code', () => {
+  beforeEach(async () => {
+    apiMock.onPost(APPROVE_PATH).reply(200, { deviceName: 'LG TV' });
+    await submitCode(' k7m-4qx ');
+  });
+
+  it('is sent in its normalized form', () => {
+    expect(listRequestBodies('post', APPROVE_PATH)).toEqual([{ code: 'K7M4QX' }]);
+  });
+
+  it('connects the TV', async () => {
+    expect(await screen.findByText('Your TV is connected')).toBeOnTheScreen();
+  });
 });
 
 it('sends nothing if she cancels the confirmation', async () => {

@@ -14,3 +14,7 @@ it('drops characters after the sixth', () => {
 it.each(['0', 'O', '1', 'I', 'L'])('recognizes %s as ambiguous', (character) => {
   expect(hasAmbiguousCharacter(`K7M4Q${character}`)).toBe(true);
 });
+
+it('finds no ambiguous character in a valid code', () => {
+  expect(hasAmbiguousCharacter('K7M4QX')).toBe(false);
+});

@@ -13,7 +13,7 @@ const PLAN = buildPlan(WEEK);
 const SKIP_A = { kind: 'skip', sessionId: 'a', date: MONDAY, skippedRecordId: 'record' };
 
 /** Describes each pending session as "<id> <MM-DD>". */
-function describePending(plan) {
+function describePendingSessions(plan) {
   return plan.sessions
     .filter(({ status }) => status === 'pending')
     .map(({ id, scheduledDate }) => `${id} ${scheduledDate.slice(5)}`);
@@ -27,7 +27,7 @@ describe('Not today', () => {
   });
 
   it('shifts the session and the following ones by one training day', () => {
-    expect(describePending(applyPlanEdit(PLAN, SKIP_A, MONDAY))).toEqual([
+    expect(describePendingSessions(applyPlanEdit(PLAN, SKIP_A, MONDAY))).toEqual([
       'a 01-13',
       'b 01-15',
       'c 01-18',
@@ -36,12 +36,15 @@ describe('Not today', () => {
 
   it('stops shifting at the first free training day', () => {
     const plan = buildPlan([WEEK[0], WEEK[2]]);
-    expect(describePending(applyPlanEdit(plan, SKIP_A, MONDAY))).toEqual(['a 01-13', 'c 01-15']);
+    expect(describePendingSessions(applyPlanEdit(plan, SKIP_A, MONDAY))).toEqual([
+      'a 01-13',
+      'c 01-15',
+    ]);
   });
 
   it('moves stacked sessions together', () => {
     const plan = buildPlan([WEEK[0], WEEK[1], buildSession('stacked', '2027-01-13')]);
-    expect(describePending(applyPlanEdit(plan, SKIP_A, MONDAY))).toEqual([
+    expect(describePendingSessions(applyPlanEdit(plan, SKIP_A, MONDAY))).toEqual([
       'a 01-13',
       'b 01-15',
       'stacked 01-15',
@@ -50,7 +53,7 @@ describe('Not today', () => {
 
   it('leaves a session that is not on a training day', () => {
     const plan = buildPlan([WEEK[0], buildSession('tuesday', '2027-01-12')]);
-    expect(describePending(applyPlanEdit(plan, SKIP_A, MONDAY))).toEqual([
+    expect(describePendingSessions(applyPlanEdit(plan, SKIP_A, MONDAY))).toEqual([
       'tuesday 01-12',
       'a 01-13',
     ]);
@@ -71,7 +74,7 @@ describe('Not today', () => {
 
 describe('carry-over', () => {
   it('gives overdue sessions one training day each, oldest first, from today', () => {
-    expect(describePending(advancePlan(PLAN, '2027-01-15'))).toEqual([
+    expect(describePendingSessions(advancePlan(PLAN, '2027-01-15'))).toEqual([
       'a 01-15',
       'b 01-18',
       'c 01-20',
@@ -79,7 +82,7 @@ describe('carry-over', () => {
   });
 
   it('waits for the next training day on a rest day', () => {
-    expect(describePending(advancePlan(PLAN, '2027-01-12'))[0]).toBe('a 01-13');
+    expect(describePendingSessions(advancePlan(PLAN, '2027-01-12'))[0]).toBe('a 01-13');
   });
 
   it('returns the same plan when nothing is overdue', () => {
@@ -114,14 +117,18 @@ describe('Edit schedule', () => {
   }
 
   it('reassigns the sessions after today, in order', () => {
-    expect(describePending(rescheduleTo([2, 6]))).toEqual(['a 01-11', 'b 01-12', 'c 01-16']);
+    expect(describePendingSessions(rescheduleTo([2, 6]))).toEqual([
+      'a 01-11',
+      'b 01-12',
+      'c 01-16',
+    ]);
   });
 
   it('gives today’s session the new time', () => {
     expect(rescheduleTo([2, 6]).sessions[0].time).toBe('07:00');
   });
 
-  it('takes back an extension that the new days make unnecessary', () => {
+  it('reverts an extension that the new days make unnecessary', () => {
     expect(rescheduleTo([2], { ...PLAN, endDate: '2027-06-01' }).endDate).toBe(PLAN.endDate);
   });
 
@@ -132,7 +139,7 @@ describe('Edit schedule', () => {
 
   it('keeps moved sessions on their dates when only the time changes', () => {
     const plan = buildPlan([buildSession('moved', '2027-01-16')]);
-    expect(describePending(rescheduleTo([5, 3, 1], plan))).toEqual(['moved 01-16']);
+    expect(describePendingSessions(rescheduleTo([5, 3, 1], plan))).toEqual(['moved 01-16']);
   });
 });
 
@@ -148,7 +155,13 @@ describe('Add program', () => {
       { kind: 'addProgram', sessions, start: 'nextTrainingDay' },
       MONDAY,
     );
-    expect(describePending(plan)).toEqual(['a 01-11', 'x 01-13', 'y 01-15', 'b 01-18', 'c 01-20']);
+    expect(describePendingSessions(plan)).toEqual([
+      'a 01-11',
+      'x 01-13',
+      'y 01-15',
+      'b 01-18',
+      'c 01-20',
+    ]);
   });
 
   it('can follow her current classes', () => {
@@ -157,14 +170,20 @@ describe('Add program', () => {
       { kind: 'addProgram', sessions, start: 'afterCurrentClasses' },
       MONDAY,
     );
-    expect(describePending(plan)).toEqual(['a 01-11', 'b 01-13', 'c 01-15', 'x 01-18', 'y 01-20']);
+    expect(describePendingSessions(plan)).toEqual([
+      'a 01-11',
+      'b 01-13',
+      'c 01-15',
+      'x 01-18',
+      'y 01-20',
+    ]);
   });
 });
 
 describe('single-session edits', () => {
   it('moves only the chosen session', () => {
     const plan = applyPlanEdit(PLAN, { kind: 'move', sessionId: 'a', date: '2027-01-13' }, MONDAY);
-    expect(describePending(plan)).toEqual(['b 01-13', 'a 01-13', 'c 01-15']);
+    expect(describePendingSessions(plan)).toEqual(['b 01-13', 'a 01-13', 'c 01-15']);
   });
 
   it('swaps the class and keeps the date', () => {
@@ -174,7 +193,7 @@ describe('single-session edits', () => {
 
   it('removes a session without shifting the others', () => {
     const plan = applyPlanEdit(PLAN, { kind: 'remove', sessionId: 'b' }, MONDAY);
-    expect(describePending(plan)).toEqual(['a 01-11', 'c 01-15']);
+    expect(describePendingSessions(plan)).toEqual(['a 01-11', 'c 01-15']);
   });
 
   it.each([

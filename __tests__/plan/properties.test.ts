@@ -22,27 +22,27 @@ const INITIAL_PLAN = buildPlan(
 
 /** Applies random operations over passing days, and calls `checkStep` after each one. */
 function assertForEachStep(checkStep) {
-  const steps = fc.array(fc.tuple(fc.nat(2), editChoiceArbitrary), {
+  const stepsArbitrary = fc.array(fc.tuple(fc.nat(2), editChoiceArbitrary), {
     minLength: 10,
     maxLength: 25,
   });
   fc.assert(
-    fc.property(steps, (choices) => {
-      let before = INITIAL_PLAN;
+    fc.property(stepsArbitrary, (choices) => {
+      let previousPlan = INITIAL_PLAN;
       let today = START_DATE;
       for (const [elapsedDays, choice] of choices) {
         today = addDaysToKey(today, elapsedDays);
-        const advanced = advancePlan(before, today);
+        const advancedPlan = advancePlan(previousPlan, today);
         const edit = resolveEdit(choice, {
-          plan: advanced,
+          plan: advancedPlan,
           today,
           classId: 2,
           createId: randomUUID,
         });
-        const operation = { id: randomUUID(), planId: before.id, today, edit };
-        const after = applyPlanOperation(before, operation);
-        checkStep({ before, advanced, after, operation });
-        before = after;
+        const operation = { id: randomUUID(), planId: previousPlan.id, today, edit };
+        const editedPlan = applyPlanOperation(previousPlan, operation);
+        checkStep({ previousPlan, advancedPlan, editedPlan, operation });
+        previousPlan = editedPlan;
       }
     }),
   );
@@ -52,27 +52,29 @@ function listClassSessionIds(plan) {
   return plan.sessions.filter(({ status }) => status !== 'skipped').map(({ id }) => id);
 }
 
-/** Returns, in the order of `plan`, the ids of the sessions whose date differs in `other`. */
-function listMovedIds(plan, other) {
-  const otherDates = new Map(other.sessions.map(({ id, scheduledDate }) => [id, scheduledDate]));
+/** Returns, in the order of `plan`, the ids of the sessions whose date differs in `otherPlan`. */
+function listMovedIds(plan, otherPlan) {
+  const otherDates = new Map(
+    otherPlan.sessions.map(({ id, scheduledDate }) => [id, scheduledDate]),
+  );
   return plan.sessions
     .filter(({ id, scheduledDate }) => otherDates.has(id) && otherDates.get(id) !== scheduledDate)
     .map(({ id }) => id);
 }
 
 it('loses and duplicates no session', () => {
-  assertForEachStep(({ before, after, operation: { edit } }) => {
-    const retainedIds = listClassSessionIds(before).filter(
+  assertForEachStep(({ previousPlan, editedPlan, operation: { edit } }) => {
+    const retainedIds = listClassSessionIds(previousPlan).filter(
       (id) => edit.kind !== 'remove' || id !== edit.sessionId,
     );
-    expect(listClassSessionIds(after).sort()).toEqual(
+    expect(listClassSessionIds(editedPlan).sort()).toEqual(
       [...retainedIds, ...listAddedIds(edit)].sort(),
     );
   });
 });
 
 it('keeps every session inside the plan’s dates', () => {
-  assertForEachStep(({ after: { sessions, startDate, endDate } }) => {
+  assertForEachStep(({ editedPlan: { sessions, startDate, endDate } }) => {
     expect(
       sessions.filter(({ scheduledDate }) => scheduledDate < startDate || scheduledDate > endDate),
     ).toEqual([]);
@@ -80,19 +82,21 @@ it('keeps every session inside the plan’s dates', () => {
 });
 
 it('keeps the order of the sessions that a carry-over moves', () => {
-  assertForEachStep(({ before, advanced }) => {
-    expect(listMovedIds(advanced, before)).toEqual(listMovedIds(before, advanced));
+  assertForEachStep(({ previousPlan, advancedPlan }) => {
+    expect(listMovedIds(advancedPlan, previousPlan)).toEqual(
+      listMovedIds(previousPlan, advancedPlan),
+    );
   });
 });
 
 it('keeps the order of the sessions that an edit moves', () => {
-  assertForEachStep(({ advanced, after }) => {
-    expect(listMovedIds(after, advanced)).toEqual(listMovedIds(advanced, after));
+  assertForEachStep(({ advancedPlan, editedPlan }) => {
+    expect(listMovedIds(editedPlan, advancedPlan)).toEqual(listMovedIds(advancedPlan, editedPlan));
   });
 });
 
 it('gives the same plan when an operation is applied twice', () => {
-  assertForEachStep(({ after, operation }) => {
-    expect(applyPlanOperation(after, operation)).toEqual(after);
+  assertForEachStep(({ editedPlan, operation }) => {
+    expect(applyPlanOperation(editedPlan, operation)).toEqual(editedPlan);
   });
 });

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { playForSeconds, renderLauncher, startPlayback } from '@/__tests__/player/render-player';
 import { getActivePlayer } from '@/__tests__/support/expo-video-mock';
-import { advanceTime, pressButton } from '@/__tests__/support/interactions';
+import { advanceTime, pressButton, pressButtons } from '@/__tests__/support/interactions';
 import { mockPlayableClass } from '@/__tests__/support/playback';
 import { CONTROLS_TIMEOUT_MS } from '@/hooks/use-controls-visibility';
 import { useDock } from '@/lib/navigation/dock-store';
@@ -25,10 +25,13 @@ beforeEach(async () => {
 });
 
 describe('expanded player', () => {
-  it('pauses and plays', async () => {
+  it('pauses', async () => {
     await pressButton('Pause');
     expect(player.playing).toBe(false);
-    await pressButton('Play');
+  });
+
+  it('resumes after a pause', async () => {
+    await pressButtons('Pause', 'Play');
     expect(player.playing).toBe(true);
   });
 
@@ -81,14 +84,17 @@ describe('expanded player', () => {
   });
 
   it('hides the screen beneath from screen readers', () => {
-    expect(screen.queryByRole('button', { name: 'Start class' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Start class' })).not.toBeOnTheScreen();
   });
 
-  it('continues in the background, with lock-screen controls and picture in picture', () => {
+  it('continues in the background, with lock-screen controls', () => {
     expect(player).toMatchObject({
       staysActiveInBackground: true,
       showNowPlayingNotification: true,
     });
+  });
+
+  it('starts picture in picture automatically', () => {
     const view = screen.getByTestId('video-view', { includeHiddenElements: true });
     expect(view).toHaveProp('startsPictureInPictureAutomatically', true);
   });
@@ -111,7 +117,7 @@ describe('full screen', () => {
 
   it('replaces idle controls with the time left in the chapter', async () => {
     await advanceTime(CONTROLS_TIMEOUT_MS);
-    expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Pause' })).not.toBeOnTheScreen();
     expect(screen.getByText('10:00 left')).toBeOnTheScreen();
   });
 
@@ -153,17 +159,28 @@ describe('mini player', () => {
     expect(player).toMatchObject({ currentTime: 600, playing: true, isReleased: false });
   });
 
-  it('reserves room on the screen until it is closed', async () => {
+  it('reserves its height until it is closed', async () => {
     expect(useDock.getState().reservedHeight).toBe(80);
     await pressButton('Close player');
     expect(useDock.getState().reservedHeight).toBe(0);
   });
 
-  it('gives way to the keyboard without pausing', () => {
-    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
-    expect(screen.queryByRole('button', { name: 'Close player' })).toBeNull();
-    expect(useDock.getState().reservedHeight).toBe(0);
-    expect(player.playing).toBe(true);
+  describe('while the keyboard is open', () => {
+    beforeEach(() => {
+      act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
+    });
+
+    it('is hidden', () => {
+      expect(screen.queryByRole('button', { name: 'Close player' })).not.toBeOnTheScreen();
+    });
+
+    it('reserves no height', () => {
+      expect(useDock.getState().reservedHeight).toBe(0);
+    });
+
+    it('keeps playing', () => {
+      expect(player.playing).toBe(true);
+    });
   });
 
   it('waits for a tap before it shows the summary of a class that ended', async () => {

@@ -41,9 +41,14 @@ it('minimizes on Android’s back button', async () => {
   expect(screen.getByRole('button', { name: 'Open player: Deep Core Pilates' })).toBeOnTheScreen();
 });
 
-it('leaves no class open for the next account', async () => {
+it('releases the player on unmount', async () => {
   const player = await startPlayback();
   screen.unmount();
   expect(player.isReleased).toBe(true);
+});
+
+it('leaves no class open for the next account', async () => {
+  await startPlayback();
+  screen.unmount();
   expect(usePlayer.getState().request).toBeNull();
 });

@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { playForSeconds, renderLauncher, startPlayback } from '@/__tests__/player/render-player';
 import { apiMock, listRequestBodies, mockSnapshot } from '@/__tests__/support/api-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
-import { mockPlayableClass } from '@/__tests__/support/playback';
+import { pressButton, pressButtons, pressControl } from '@/__tests__/support/interactions';
+import { mockPlayableClass, mockPositionUpload } from '@/__tests__/support/playback';
 import { TODAY } from '@/__tests__/support/render-screen';
 
 const plan = buildPlan([buildSession('monday', TODAY), buildSession('friday', '2027-01-15')]);
@@ -16,7 +16,7 @@ async function renderWithPosition(positionSeconds = 0) {
   return {
     ...result,
     getSavedSeconds: () => result.getMemberData().playbackPositions[0].positionSeconds,
-    listStatuses: () =>
+    getSessionStatuses: () =>
       Object.fromEntries(
         result.getMemberData().plan.sessions.map(({ id, status }) => [id, status]),
       ),
@@ -36,19 +36,25 @@ describe('completion', () => {
     expect(getMemberData().workoutLogs).toEqual([]);
   });
 
-  it('completes today’s session at 90% without interrupting the video', async () => {
-    const { listStatuses } = await renderWithPosition(1600);
+  it('completes today’s session at 90%', async () => {
+    const { getSessionStatuses } = await renderWithPosition(1600);
+    await startPlayback();
+    await playForSeconds(20);
+    expect(getSessionStatuses()).toEqual({ monday: 'done', friday: 'pending' });
+  });
+
+  it('does not interrupt the video at 90%', async () => {
+    await renderWithPosition(1600);
     const player = await startPlayback();
     await playForSeconds(20);
-    expect(listStatuses()).toEqual({ monday: 'done', friday: 'pending' });
     expect(player).toMatchObject({ playing: true, isReleased: false });
   });
 
   it('completes the session that the class was started from', async () => {
-    const { listStatuses } = await renderWithPosition(1600);
+    const { getSessionStatuses } = await renderWithPosition(1600);
     await startPlayback('Start session');
     await playForSeconds(20);
-    expect(listStatuses()).toEqual({ monday: 'pending', friday: 'done' });
+    expect(getSessionStatuses()).toEqual({ monday: 'pending', friday: 'done' });
   });
 
   it('logs once when she passes 90% twice and reaches the end', async () => {
@@ -92,7 +98,7 @@ describe('completion', () => {
     await startPlayback();
     await playForSeconds(20);
     await pressButton('Finish class');
-    await userEvent.press(screen.getByRole('radio', { name: 'Great' }));
+    await pressControl('radio', 'Great');
     expect(getMemberData().mood).toMatchObject([{ date: TODAY, score: 5 }]);
   });
 });
@@ -155,23 +161,29 @@ describe('saved position', () => {
     expect(getSavedSeconds()).toBe(0);
   });
 
-  it('is 22:00 here and on the server after she plays offline from 05:00', async () => {
-    const { account } = await renderWithPosition(300);
-    apiMock.onPut('/playback-positions/1').networkError();
-    await startPlayback();
-    await playForSeconds(17 * 60);
-    await pressButton('Minimise player');
-    await pressButton('Close player');
-    expect((await startPlayback()).currentTime).toBe(22 * 60);
+  describe('after she plays offline from 05:00 to 22:00', () => {
+    let account;
 
-    apiMock.resetHistory();
-    apiMock
-      .onPut('/playback-positions/1')
-      .reply(({ data }) => [200, { classId: 1, ...JSON.parse(data) }]);
-    await act(account.syncLoop.syncNow);
-    expect(listRequestBodies('put', '/playback-positions')).toMatchObject([
-      { positionSeconds: 22 * 60 },
-    ]);
+    beforeEach(async () => {
+      ({ account } = await renderWithPosition(300));
+      apiMock.onPut('/playback-positions/1').networkError();
+      await startPlayback();
+      await playForSeconds(17 * 60);
+      await pressButtons('Minimise player', 'Close player');
+    });
+
+    it('is 22:00 on the device', async () => {
+      expect((await startPlayback()).currentTime).toBe(22 * 60);
+    });
+
+    it('is uploaded once, as 22:00', async () => {
+      apiMock.resetHistory();
+      mockPositionUpload();
+      await act(account.syncLoop.syncNow);
+      expect(listRequestBodies('put', '/playback-positions')).toMatchObject([
+        { positionSeconds: 22 * 60 },
+      ]);
+    });
   });
 });
 

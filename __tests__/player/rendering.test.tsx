@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { playForSeconds, startPlayback } from '@/__tests__/player/render-player';
-import { apiMock } from '@/__tests__/support/api-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
 import { pressButton } from '@/__tests__/support/interactions';
-import { mockPlayableClass } from '@/__tests__/support/playback';
+import { mockPlayableClass, mockPositionUpload } from '@/__tests__/support/playback';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { BoardScreen } from '@/app/board/board-screen';
 
@@ -19,9 +18,7 @@ it('re-renders only the mini player on time updates and position saves', async (
     );
   }
   mockPlayableClass();
-  apiMock
-    .onPut('/playback-positions/1')
-    .reply(({ data }) => [200, { ...JSON.parse(data), classId: 1 }]);
+  mockPositionUpload();
   await renderScreen(ProfiledBoard, {
     snapshot: buildSnapshot({ plan: buildPlan([buildSession('a', TODAY)]) }),
   });

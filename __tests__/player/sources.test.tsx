@@ -62,8 +62,11 @@ describe('a stream that fails at 11:00 of 30:00', () => {
     await act(async () => player.simulateError());
   });
 
-  it('leaves the session pending, and saves the position', () => {
+  it('leaves the session pending', () => {
     expect(getMemberData().plan.sessions[0].status).toBe('pending');
+  });
+
+  it('saves the position', () => {
     expect(getMemberData().playbackPositions[0].positionSeconds).toBe(660);
   });
 

@@ -10,6 +10,9 @@ it.each([
   expect(getInitials(displayName)).toBe(expected);
 });
 
-it.each([' Hannah Reid ', 'Hannah   Reid', 'Hannah\u00a0Reid\n'])('cleans %j', (displayName) => {
-  expect(displayNameSchema.parse({ displayName })).toEqual({ displayName: 'Hannah Reid' });
-});
+it.each([' Hannah Reid ', 'Hannah   Reid', 'Hannah\u00a0Reid\n'])(
+  'normalizes %j',
+  (displayName) => {
+    expect(displayNameSchema.parse({ displayName })).toEqual({ displayName: 'Hannah Reid' });
+  },
+);

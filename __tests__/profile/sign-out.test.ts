@@ -72,10 +72,15 @@ describe('signing out', () => {
     expect(useSession.getState()).toEqual({ account: null, wasRevoked: false });
   });
 
+  it('asks before discarding unsent changes', () => {
+    account.memberStore.setState({ outbox: [unsentOperation] });
+    void requestSignOut(account, services);
+    expect(useConfirmation.getState().pending.message).toMatch('1 change hasn’t reached');
+  });
+
   it('keeps her signed in if she declines to lose unsent changes', async () => {
     account.memberStore.setState({ outbox: [unsentOperation] });
     const signOut = requestSignOut(account, services);
-    expect(useConfirmation.getState().pending.message).toMatch('1 change hasn’t reached');
     answerConfirmation(false);
     await signOut;
     expect(useSession.getState().account).toBe(account);

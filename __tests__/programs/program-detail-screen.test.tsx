@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { hiit, pilates, program, yoga } from '@/__tests__/explore/catalogue-mock';
 import { apiMock } from '@/__tests__/support/api-mock';
@@ -8,7 +8,7 @@ import {
   buildSession,
   buildSnapshot,
 } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ProgramDetailScreen } from '@/app/programs/program-detail-screen';
 
@@ -23,20 +23,20 @@ async function renderProgram(overrides = {}, detail = program) {
 
 async function addProgram(startLabel = 'Start on my next training day') {
   await pressButton('Add to my plan');
-  await userEvent.press(screen.getByRole('radio', { name: startLabel }));
+  await pressControl('radio', startLabel);
   await pressButton('Add 2 classes');
 }
 
 it('lists only the selected week, numbered through the program', async () => {
   await renderProgram();
-  await userEvent.press(screen.getByRole('tab', { name: 'Week 2' }));
+  await pressControl('tab', 'Week 2');
   expect(screen.getByText(/^\d\. /)).toHaveTextContent('2. Power Intervals');
 });
 
 it('reaches the last week of a long program', async () => {
   const sessions = [1, 2, 3, 4, 5, 6].map((week) => ({ week, order: 1, classId: yoga.id }));
   await renderProgram({}, { ...program, weeks: 6, sessions });
-  await userEvent.press(screen.getByRole('radio', { name: 'Week 6' }));
+  await pressControl('radio', 'Week 6');
   expect(screen.getByText('6. Evening Slow Flow')).toBeOnTheScreen();
 });
 

@@ -1,15 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '@/__tests__/support/api-mock';
 import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { QuestionnaireScreen } from '@/app/questionnaire/questionnaire-screen';
 
 const { profile } = buildSnapshot();
 
-async function pressContinue(count) {
-  for (let index = 0; index < count; index += 1) {
+async function pressContinue(pressCount) {
+  for (let index = 0; index < pressCount; index += 1) {
     await pressButton(/^Continue/);
   }
 }
@@ -33,7 +33,7 @@ it('requires at least one discipline', async () => {
 
 it('keeps an answer when she goes back', async () => {
   await renderScreen(QuestionnaireScreen);
-  await userEvent.press(screen.getByRole('radio', { name: /Reduce stress/ }));
+  await pressControl('radio', /Reduce stress/);
   await pressContinue(1);
   await pressButton('Back');
   expect(screen.getByRole('radio', { name: /Reduce stress/ })).toBeChecked();
@@ -53,8 +53,9 @@ it('retries with the same plan id', async () => {
   await pressGenerate();
   await screen.findByText(/That’s taking too long/);
   await pressGenerate();
-  const [first, second] = listRequestBodies('post', '/plans');
-  expect(second).toEqual({ id: first.id, startDate: TODAY });
+  const [firstBody, retryBody] = listRequestBodies('post', '/plans');
+  expect(firstBody).toEqual({ id: expect.any(String), startDate: TODAY });
+  expect(retryBody).toEqual(firstBody);
 });
 
 it('asks before it replaces a plan with pending sessions', async () => {

@@ -1,7 +1,5 @@
-import fc from 'fast-check';
-
 import { buildIngredient, buildMealPlan, buildRecipe } from '@/__tests__/nutrition/builders';
-import type { Recipe, RecipeIngredient, Unit } from '@/lib/api/generated';
+import type { Recipe, RecipeIngredient } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatRow } from '@/lib/shopping/formatting';
 import {
@@ -92,74 +90,4 @@ it('groups rows by aisle, with typed items first', () => {
   );
   const aisles = groupByAisle(mergeIngredients(items)).map(({ aisle }) => aisle);
   expect(aisles).toEqual(['other', 'produce', 'grains']);
-});
-
-describe('for any menu and added recipes', () => {
-  const CONVERSIONS: Record<Unit, [string, number]> = {
-    g: ['mass', 0.001],
-    kg: ['mass', 1],
-    ml: ['volume', 0.001],
-    l: ['volume', 1],
-    tsp: ['spoons', 5],
-    tbsp: ['spoons', 15],
-    cup: ['cups', 1],
-    piece: ['count', 1],
-  };
-
-  function sumByDimension(entries: { name: string; qty: number; unit: Unit }[]) {
-    const totals: Record<string, number> = {};
-    for (const { name, qty, unit } of entries) {
-      const [dimension, factor] = CONVERSIONS[unit];
-      totals[`${name} ${dimension}`] = (totals[`${name} ${dimension}`] ?? 0) + qty * factor;
-    }
-    return totals;
-  }
-
-  const servingsArbitrary = fc.integer({ min: 1, max: 12 });
-  const ingredientArbitrary = fc
-    .tuple(
-      fc.constantFrom('flour', 'tomato', 'milk'),
-      fc.double({ min: 0.01, max: 1000, noNaN: true }),
-      fc.constantFrom(...(Object.keys(CONVERSIONS) as Unit[])),
-    )
-    .map((values) => buildIngredient(...values));
-  const recipesArbitrary = fc
-    .array(fc.record({ servings: servingsArbitrary, ingredients: fc.array(ingredientArbitrary) }), {
-      maxLength: 7,
-    })
-    .map((recipes) => recipes.map((fields, id) => buildRecipe({ id, ...fields })));
-
-  it('preserves every ingredient’s total in any order', () => {
-    fc.assert(
-      fc.property(
-        recipesArbitrary,
-        recipesArbitrary,
-        servingsArbitrary,
-        fc.gen(),
-        (dinners, extras, people, generate) => {
-          const contents = [
-            ...buildMenuItems(buildMealPlan(dinners), people),
-            ...extras.flatMap((recipe) => buildRecipeItems(recipe, people)),
-          ];
-          const shuffled = generate(fc.shuffledSubarray, contents, { minLength: contents.length });
-          const rows = mergeIngredients(upsertItems([], shuffled));
-
-          const totals = sumByDimension(
-            rows.flatMap(({ name, quantities }) =>
-              quantities.map((quantity) => ({ name, ...quantity })),
-            ),
-          );
-          const expectedTotals = sumByDimension(
-            [...dinners, ...extras].flatMap(({ ingredients, servings }) =>
-              ingredients.map((row) => ({ ...row, qty: (row.qty / servings) * people })),
-            ),
-          );
-          expect(new Set(rows.map(({ name }) => name)).size).toBe(rows.length);
-          expect(Object.keys(totals).sort()).toEqual(Object.keys(expectedTotals).sort());
-          for (const [key, total] of Object.entries(expectedTotals))
-            expect(totals[key]).toBeCloseTo(total, 7);
-        },
-      ),
-    );
-  });
 });

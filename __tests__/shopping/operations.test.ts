@@ -9,62 +9,70 @@ const recipe = buildRecipe();
 const plan = buildMealPlan([recipe]);
 const RICE_ID = 'menu:1:4:g';
 
-function replaceMenu(items: ShoppingItemContent[]): Operation {
+function buildMenuOperation(items: ShoppingItemContent[]): Operation {
   return { type: 'replaceMenuShoppingItems', operationId, items };
 }
 
-function saveItems(items: ShoppingItemContent[]): Operation {
+function buildSaveOperation(items: ShoppingItemContent[]): Operation {
   return { type: 'saveShoppingItems', operationId, items };
 }
 
-function checkRice(checked: boolean): Operation {
+function buildRiceCheckOperation(checked: boolean): Operation {
   return { type: 'checkShoppingItems', operationId, ids: [RICE_ID], checked };
 }
 
-function applyOffline(...operations: Operation[]) {
+function listItemsAfter(...operations: Operation[]) {
   return applyOperations(buildSnapshot(), operations.reduce(appendOperation, [])).shoppingItems;
 }
 
-it('keeps checks and typed items, and doubles nothing, when a week is created again', () => {
-  const items = applyOffline(
-    replaceMenu(buildMenuItems(plan, 2)),
-    checkRice(true),
-    saveItems([buildManualItem('soap', 'Soap')]),
-    replaceMenu(buildMenuItems(plan, 3)),
-  );
-  expect(items).toMatchObject([
-    { name: 'Rice', qty: 300, checked: true },
-    { name: 'Onion', qty: 0.75, checked: false },
-    { name: 'Soap' },
-  ]);
+describe('creating the same week again', () => {
+  const menuForTwo = buildMenuOperation(buildMenuItems(plan, 2));
+  const menuForThree = buildMenuOperation(buildMenuItems(plan, 3));
+
+  it('replaces the quantities', () => {
+    expect(listItemsAfter(menuForTwo, menuForThree).map(({ qty }) => qty)).toEqual([300, 0.75]);
+  });
+
+  it('keeps the checks', () => {
+    const items = listItemsAfter(menuForTwo, buildRiceCheckOperation(true), menuForThree);
+    expect(items.map(({ checked }) => checked)).toEqual([true, false]);
+  });
+
+  it('keeps typed items', () => {
+    const soapOperation = buildSaveOperation([buildManualItem('soap', 'Soap')]);
+    const items = listItemsAfter(menuForTwo, soapOperation, menuForThree);
+    expect(items.map(({ name }) => name)).toEqual(['Rice', 'Onion', 'Soap']);
+  });
 });
 
 it('replaces only the menu when another week is created', () => {
-  const items = applyOffline(
-    replaceMenu(buildMenuItems(plan, 2)),
-    saveItems(buildRecipeItems(recipe, 4)),
-    replaceMenu(buildMenuItems({ ...plan, id: 2 }, 2)),
+  const items = listItemsAfter(
+    buildMenuOperation(buildMenuItems(plan, 2)),
+    buildSaveOperation(buildRecipeItems(recipe, 4)),
+    buildMenuOperation(buildMenuItems({ ...plan, id: 2 }, 2)),
   );
   expect(items.map(({ mealPlanId }) => mealPlanId)).toEqual([null, null, 2, 2]);
 });
 
 it('overwrites the servings of a recipe that is added again', () => {
-  const items = applyOffline(
-    saveItems(buildRecipeItems(recipe, 4)),
-    saveItems(buildRecipeItems(recipe, 6)),
+  const items = listItemsAfter(
+    buildSaveOperation(buildRecipeItems(recipe, 4)),
+    buildSaveOperation(buildRecipeItems(recipe, 6)),
   );
   expect(items.map(({ qty }) => qty)).toEqual([600, 1.5]);
 });
 
 it('does not restore a deleted item when it is checked', () => {
-  const items = applyOffline(
-    replaceMenu(buildMenuItems(plan, 2)),
+  const items = listItemsAfter(
+    buildMenuOperation(buildMenuItems(plan, 2)),
     { type: 'deleteShoppingItems', operationId, ids: [RICE_ID] },
-    checkRice(true),
+    buildRiceCheckOperation(true),
   );
   expect(items).toMatchObject([{ name: 'Onion' }]);
 });
 
 it('keeps only the latest unsent check of a row', () => {
-  expect(appendOperation([checkRice(true)], checkRice(false))).toEqual([checkRice(false)]);
+  expect(appendOperation([buildRiceCheckOperation(true)], buildRiceCheckOperation(false))).toEqual([
+    buildRiceCheckOperation(false),
+  ]);
 });

@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import { buildMealPlan, buildRecipe } from '@/__tests__/nutrition/builders';
 import { buildSnapshot } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/render-screen';
 import { ShoppingListScreen } from '@/app/shopping/shopping-list-screen';
 import { buildManualItem, buildMenuItems, upsertItems } from '@/lib/shopping/items';
@@ -27,7 +27,7 @@ async function chooseOption(name: string) {
 
 it('counts a checked row in the progress', async () => {
   await renderList();
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Rice, 400 g' }));
+  await pressControl('checkbox', 'Rice, 400 g');
   expect(screen.getByText('1 of 2 in your basket')).toBeOnTheScreen();
 });
 
@@ -35,13 +35,18 @@ it('stores an item as typed, without the surrounding spaces', async () => {
   const { listNames } = await renderList([]);
   await addItem('  2 x <b>jalapeños</b> {{count}} ');
   expect(listNames()).toEqual(['2 x <b>jalapeños</b> {{count}}']);
+});
+
+it('clears the field after adding an item', async () => {
+  await renderList([]);
+  await addItem('Soap');
   expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('');
 });
 
 it.each([
   ['a blank', '   ', 'Type what you need, then tap Add.'],
   ['an overlong', 'x'.repeat(81), 'Keep it to 80 characters or fewer.'],
-])('refuses %s item and leaves the list intact', async (_, text, message) => {
+])('refuses %s item and leaves the list intact', async (_description, text, message) => {
   const { listNames } = await renderList();
   await addItem(text);
   expect(screen.getByText(message)).toBeOnTheScreen();
@@ -78,7 +83,7 @@ it('deletes a row by its button while editing', async () => {
 
 it('clears only the checked rows', async () => {
   const { listNames } = await renderList();
-  await userEvent.press(screen.getByRole('checkbox', { name: /Rice/ }));
+  await pressControl('checkbox', /Rice/);
   await chooseOption('Clear ticked items');
   expect(listNames()).toEqual(['Onion']);
 });

@@ -4,7 +4,7 @@ import { createElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 /** Emits events in the order of the native players, and like them throws once it is released. */
-export class FakeVideoPlayer {
+class FakeVideoPlayer {
   status = 'loading';
   playing = false;
   currentTime = 0;

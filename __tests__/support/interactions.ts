@@ -4,9 +4,14 @@ export function advanceTime(milliseconds = 0) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+/** `userEvent` runs timers outside `act`, so this also flushes the renders that they schedule. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
 export async function pressButtons(...names: (string | RegExp)[]) {

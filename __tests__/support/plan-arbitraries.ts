@@ -18,21 +18,18 @@ type Context = { plan: Plan; today: string; classId: number; createId: () => str
 
 export function resolveEdit(choice, { plan, today, classId, createId }: Context): PlanEdit {
   const { kind, sessionIndex, dayOffset, trainingDays, start } = choice;
-  const pending = listPendingSessions(plan);
-  const session = pending[sessionIndex % pending.length];
+  const pendingSessions = listPendingSessions(plan);
+  const session = pendingSessions[sessionIndex % pendingSessions.length];
   const date = addDaysToKey(today, dayOffset);
   const createSession = () => ({ id: createId(), classId });
 
   if (kind === 'reschedule') return { kind, schedule: { trainingDays, preferredTime: '07:00' } };
   if (kind === 'addProgram') return { kind, sessions: [createSession(), createSession()], start };
   if (kind === 'addClass' || !session) return { kind: 'addClass', session: createSession(), date };
-  if (kind === 'skip')
-    return {
-      kind,
-      sessionId: session.id,
-      date: session.scheduledDate,
-      skippedRecordId: createId(),
-    };
+  if (kind === 'skip') {
+    const skippedRecordId = createId();
+    return { kind, sessionId: session.id, date: session.scheduledDate, skippedRecordId };
+  }
   return { kind, sessionId: session.id, date, classId };
 }
 

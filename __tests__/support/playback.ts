@@ -35,6 +35,13 @@ export function mockPlayableClass(overrides: Partial<ClassDetail> = {}) {
   return detail;
 }
 
+/** Makes the API accept the playback position of class 1. */
+export function mockPositionUpload() {
+  apiMock
+    .onPut('/playback-positions/1')
+    .reply(({ data }) => [200, { ...JSON.parse(data), classId: 1 }]);
+}
+
 /** Stores class 1 as a ready download, and returns the storage that holds its file. */
 export async function storeReadyDownload() {
   const detail = buildPlayableClass();

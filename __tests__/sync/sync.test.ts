@@ -37,7 +37,7 @@ const MOVE_FRIDAY = {
 const getAccount = () => useSession.getState().account;
 const getOutbox = () => getAccount().memberStore.getState().outbox;
 const getMemberData = () => selectMemberData(getAccount().memberStore.getState());
-const echoWater = ({ data }) => [200, { ...JSON.parse(data), date: TODAY }];
+const echoWaterEntry = ({ data }) => [200, { ...JSON.parse(data), date: TODAY }];
 
 function buildWaterOperation(amountMl) {
   return {
@@ -73,7 +73,7 @@ async function restartApp() {
 }
 
 /** Makes the server hold `plan`, and accept only uploads of its revision. */
-function servePlan(plan) {
+function mockServerPlan(plan) {
   mockSnapshot(buildSnapshot({ plan }));
   apiMock
     .onPut('/plans/plan')
@@ -84,7 +84,7 @@ function servePlan(plan) {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  servePlan(PLAN);
+  mockServerPlan(PLAN);
   await restartApp();
   await signInAs('hannah');
 });
@@ -104,7 +104,7 @@ describe('the outbox', () => {
   });
 
   it('replaces an unsent value for the same key', async () => {
-    apiMock.onPut(WATER_PATH).reply(echoWater);
+    apiMock.onPut(WATER_PATH).reply(echoWaterEntry);
     await queueOperations(...[250, 500, 750].map(buildWaterOperation));
     expect(listRequestBodies('put', WATER_PATH)).toMatchObject([
       { amountMl: 250 },
@@ -118,7 +118,7 @@ describe('the outbox', () => {
     expect(getMemberData().hydration).toMatchObject([{ amountMl: 1500 }]);
   });
 
-  it('stamps a write later than the known entry when the device clock is behind', () => {
+  it('sets updatedAt after the known entry’s when the device clock is behind', () => {
     expect(createUpdatedAt({ updatedAt: '2090-01-01T00:00:00.000Z' })).toBe(
       '2090-01-01T00:00:00.001Z',
     );
@@ -140,12 +140,20 @@ describe('failed requests', () => {
     expect(getOutbox()).toHaveLength(1);
   });
 
-  it('retries a timeout by itself, after 1 s and then 2 s', async () => {
-    apiMock.onPut(WATER_PATH).timeout();
-    await queueOperations(buildWaterOperation(250));
-    await jest.advanceTimersByTimeAsync(6999);
-    expect(apiMock.history.put).toHaveLength(3);
-  });
+  it.each([
+    [999, 1],
+    [1000, 2],
+    [2999, 2],
+    [3000, 3],
+  ])(
+    'doubles the retry delay: %i ms of timeouts give %i attempts',
+    async (elapsedMs, expectedCount) => {
+      apiMock.onPut(WATER_PATH).timeout();
+      await queueOperations(buildWaterOperation(250));
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+      expect(apiMock.history.put).toHaveLength(expectedCount);
+    },
+  );
 
   it('drops only the operation that the server refuses', async () => {
     apiMock
@@ -190,7 +198,7 @@ describe('failed requests', () => {
 describe('plan conflicts', () => {
   it('keeps both edits when another device completed a different session', async () => {
     const done = buildSession('wednesday', '2027-01-13', { status: 'done' });
-    servePlan(buildPlan([done, PLAN.sessions[1]], { revision: 2 }));
+    mockServerPlan(buildPlan([done, PLAN.sessions[1]], { revision: 2 }));
     await queueOperations(MOVE_FRIDAY);
     expect(listRequestBodies('put', '/plans').at(-1).sessions).toEqual([
       done,
@@ -200,7 +208,9 @@ describe('plan conflicts', () => {
 
   it('keeps another device’s later move when it retries a move whose response was lost', async () => {
     const sessions = [buildSession('friday', '2027-01-17')];
-    servePlan(buildPlan(sessions, { revision: 3, appliedOperationIds: ['move', 'tablet move'] }));
+    mockServerPlan(
+      buildPlan(sessions, { revision: 3, appliedOperationIds: ['move', 'tablet move'] }),
+    );
     await queueOperations(MOVE_FRIDAY);
     expect(getMemberData().plan.sessions).toEqual(sessions);
   });
@@ -229,9 +239,14 @@ describe('a 401', () => {
     expect(await AsyncStorage.getItem(STORE_KEY)).not.toContain('hannah@example.com');
   });
 
-  it('never gives unsent logs to another account', async () => {
+  it('does not show unsent logs to another account', async () => {
     await signInAs('lucia');
-    expect([...getMemberData().workoutLogs, ...apiMock.history.post]).toEqual([]);
+    expect(getMemberData().workoutLogs).toEqual([]);
+  });
+
+  it('does not upload unsent logs for another account', async () => {
+    await signInAs('lucia');
+    expect(apiMock.history.post).toEqual([]);
   });
 });
 
@@ -257,12 +272,20 @@ describe('device storage', () => {
     expect(useStorageHealth.getState().hadUnreadableData).toBe(true);
   });
 
-  it('reports a failed write and still sends the operation', async () => {
-    apiMock.onPut(WATER_PATH).reply(createPendingPromise);
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-    await queueOperations(buildWaterOperation(250));
-    expect(useStorageHealth.getState().unsavedKeys).toEqual(['member']);
-    expect(apiMock.history.put).toHaveLength(1);
+  describe('when a write fails', () => {
+    beforeEach(async () => {
+      apiMock.onPut(WATER_PATH).reply(createPendingPromise);
+      AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+      await queueOperations(buildWaterOperation(250));
+    });
+
+    it('reports the unsaved key', () => {
+      expect(useStorageHealth.getState().unsavedKeys).toEqual(['member']);
+    });
+
+    it('still sends the operation', () => {
+      expect(apiMock.history.put).toHaveLength(1);
+    });
   });
 
   it('opens a version 1 store with its snapshot and outbox', async () => {

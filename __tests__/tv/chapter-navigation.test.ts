@@ -6,7 +6,7 @@ it('goes forward to the next chapter', () => {
   expect(getNextChapterStart(chapters, 240)).toBe(600);
 });
 
-it('stays in place when going forward in the last chapter', () => {
+it('keeps the position when going forward in the last chapter', () => {
   expect(getNextChapterStart(chapters, 700)).toBe(700);
 });
 

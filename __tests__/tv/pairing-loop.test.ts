@@ -17,7 +17,7 @@ let stopLoop;
 const getToken = () => useSession.getState().account?.token;
 const countPolls = () => listRequestBodies('post', POLL_PATH).length;
 
-function issueCode(code, expiresInSeconds = 600) {
+function mockPairingCode(code, expiresInSeconds = 600) {
   apiMock.onPost('/tv/pair').reply(200, { code, deviceSecret: `secret-${code}`, expiresInSeconds });
 }
 
@@ -39,7 +39,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   global.WebSocket = jest.fn((url) => (socket = { url, send: jest.fn(), close: jest.fn() }));
   await restoreTestSession();
-  issueCode('AAAAAA');
+  mockPairingCode('AAAAAA');
   apiMock.onPost(POLL_PATH).reply(200, { state: 'pending' });
 });
 
@@ -82,9 +82,9 @@ it('returns to frequent polling when the WebSocket closes', async () => {
 });
 
 it('renews the code at its deadline, without waiting for the next poll', async () => {
-  issueCode('AAAAAA', 2);
+  mockPairingCode('AAAAAA', 2);
   await startLoop();
-  issueCode('BBBBBB');
+  mockPairingCode('BBBBBB');
   apiMock.onPost(POLL_PATH).reply(200, { state: 'expired' });
   await jest.advanceTimersByTimeAsync(2000);
   expect(status.pairing).toMatchObject({ code: 'BBBBBB', deadline: Date.now() + 600_000 });
@@ -94,8 +94,9 @@ it('keeps its device id after a restart', async () => {
   await startLoop();
   stopLoop();
   await startLoop();
-  const [first, second] = listRequestBodies('post', '/tv/pair');
-  expect(second).toEqual({ deviceName: 'LG TV', tvDeviceId: first.tvDeviceId });
+  const [firstBody, secondBody] = listRequestBodies('post', '/tv/pair');
+  expect(firstBody).toEqual({ deviceName: 'LG TV', tvDeviceId: expect.any(String) });
+  expect(secondBody).toEqual(firstBody);
 });
 
 it('reports a lost connection', async () => {
@@ -108,7 +109,7 @@ it('reports a lost connection', async () => {
 it('gets a code when the connection returns', async () => {
   apiMock.onPost('/tv/pair').networkError();
   await startLoop();
-  issueCode('BBBBBB');
+  mockPairingCode('BBBBBB');
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
   expect(status).toMatchObject({ pairing: { code: 'BBBBBB' }, error: null });
 });
@@ -120,10 +121,15 @@ it('requests no code before Retry-After has passed', async () => {
   expect(apiMock.history.post).toHaveLength(1);
 });
 
-it('releases its WebSocket and timer when stopped', async () => {
+it('closes its WebSocket when stopped', async () => {
+  await startLoop();
+  stopLoop();
+  expect(socket.close).toHaveBeenCalled();
+});
+
+it('does not poll after it is stopped', async () => {
   await startLoop();
   stopLoop();
   await jest.advanceTimersByTimeAsync(SUBSCRIBED_POLL_INTERVAL_MS);
-  expect(socket.close).toHaveBeenCalled();
   expect(countPolls()).toBe(0);
 });

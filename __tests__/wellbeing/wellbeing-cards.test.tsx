@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSnapshot } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressControl } from '@/__tests__/support/interactions';
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { HydrationCard } from '@/components/wellbeing/hydration-card';
 import { MoodCard } from '@/components/wellbeing/mood-card';
@@ -55,10 +55,10 @@ it('names the range when the goal is outside it', async () => {
 
 it('keeps the note when she changes her mood', async () => {
   const { getMemberData } = await renderScreen(MoodScreen);
-  await userEvent.press(screen.getByRole('radio', { name: 'Low' }));
+  await pressControl('radio', 'Low');
   await pressButton(/Add a note/);
   await userEvent.paste(screen.getByLabelText('Note'), ' Slept badly ');
   await pressButton('Done');
-  await userEvent.press(screen.getByRole('radio', { name: 'Good' }));
+  await pressControl('radio', 'Good');
   expect(getMemberData().mood).toMatchObject([{ date: TODAY, score: 4, note: 'Slept badly' }]);
 });
