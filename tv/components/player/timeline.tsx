@@ -1,31 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { darkTheme, radii, spacing } from '@/constants/theme';
 import { usePlayback } from '@/hooks/use-playback-session';
 import { usePlaybackTimeline } from '@/hooks/use-playback-timeline';
 import { formatDuration } from '@/lib/dates/duration';
-import { getElapsedFraction } from '@/lib/player/chapters';
 import { SKIP_SECONDS } from '@/lib/player/playback-state';
 import { Focusable } from '@/tv/components/focus/focusable';
+import { TimelineTrack } from '@/tv/components/player/timeline-track';
 import { getNextChapterStart, getPreviousChapterStart } from '@/tv/lib/chapter-navigation';
-
-const TRACK_HEIGHT = 10;
-const THUMB_SIZE = 28;
-
-function toPercentage(fraction: number): DimensionValue {
-  return `${fraction * 100}%`;
-}
 
 export function Timeline({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { seekTo } = usePlayback();
   const { chapters, chapter, positionSeconds, durationSeconds } = usePlaybackTimeline();
-  const segments =
-    chapters.length > 0 ? chapters : [{ startSeconds: 0, endSeconds: durationSeconds }];
   const timeLabel = `${formatDuration(positionSeconds)} / ${formatDuration(durationSeconds)}`;
   return (
     <Focusable
@@ -58,30 +48,12 @@ export function Timeline({ onPress }: { onPress: () => void }): ReactNode {
               {timeLabel}
             </Text>
           </Row>
-          <Row>
-            {segments.map((segment) => (
-              <View
-                key={segment.startSeconds}
-                style={{ flex: segment.endSeconds - segment.startSeconds }}
-              >
-                <View style={styles.track}>
-                  <View
-                    style={[
-                      styles.fill,
-                      { width: toPercentage(getElapsedFraction(segment, positionSeconds)) },
-                    ]}
-                  />
-                </View>
-              </View>
-            ))}
-            <View
-              style={[
-                styles.thumb,
-                isFocused && styles.focusedThumb,
-                { left: toPercentage(positionSeconds / durationSeconds) },
-              ]}
-            />
-          </Row>
+          <TimelineTrack
+            chapters={chapters}
+            positionSeconds={positionSeconds}
+            durationSeconds={durationSeconds}
+            isFocused={isFocused}
+          />
           <Text variant="tvMetadata" color="textStrong">
             {chapters.length > 0 &&
               t(isFocused ? 'tv.player.chapterHint' : 'tv.player.seekHint', {
@@ -96,22 +68,4 @@ export function Timeline({ onPress }: { onPress: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   time: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
-  track: {
-    marginRight: spacing.gapInline,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: darkTheme.colors.outline,
-  },
-  fill: { height: TRACK_HEIGHT, backgroundColor: darkTheme.colors.white },
-  thumb: {
-    position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginLeft: -THUMB_SIZE / 2,
-    borderWidth: spacing.gapTight,
-    borderColor: darkTheme.colors.white,
-    borderRadius: radii.pill,
-    backgroundColor: darkTheme.colors.white,
-  },
-  focusedThumb: { backgroundColor: darkTheme.colors.brandFill, transform: [{ scale: 1.6 }] },
 });
