@@ -14,21 +14,21 @@ import { getPlanProgress, getPlanWeekIndex } from '@/lib/plan/progress';
 
 const NEW_CLASS_COUNT = 12;
 
-export type ClassEntry = {
+type ClassEntry = {
   key: string;
   classItem: ClassItem;
   /** The line above the title while the card has the focus. */
   overline: string;
-  /** Follow the discipline on the card. */
+  /** Shown after the discipline on the card. */
   details?: string[];
   sessionId?: string;
-  /** OK starts playback instead of opening the class. */
+  /** If true, the OK key opens the player instead of the class's details. */
   isPlayable?: boolean;
   isDone?: boolean;
 };
 
-/** Stands in for the plan's classes when there are none. */
-export type NoticeEntry = { key: string; title: string; message: string };
+/** The empty state of the plan's row. */
+type NoticeEntry = { key: string; title: string; message: string };
 
 export type BoardEntry = ClassEntry | NoticeEntry;
 
@@ -83,8 +83,8 @@ function useContinueWatchingRow(): BoardRow {
   const entries = positions.flatMap(({ classId, positionSeconds }) => {
     const classItem = classesById.get(classId);
     if (!classItem || positionSeconds < MIN_RESUME_SECONDS) return [];
-    const count = Math.max(1, Math.ceil(classItem.durationMin - positionSeconds / secondsInMinute));
-    const details = [t('tv.board.minutesLeft', { count })];
+    const remainingMinutes = Math.ceil(classItem.durationMin - positionSeconds / secondsInMinute);
+    const details = [t('tv.board.minutesLeft', { count: Math.max(1, remainingMinutes) })];
     return [{ key: String(classId), classItem, overline: title, details, isPlayable: true }];
   });
   return { key: 'continueWatching', title, entries };

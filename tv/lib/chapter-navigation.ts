@@ -9,7 +9,7 @@ export function getPreviousChapterStart(chapters: Chapter[], positionSeconds: nu
   return chapters[index]?.startSeconds ?? 0;
 }
 
-/** Returns `positionSeconds` in the last chapter, so that one press too many ends no class. */
+/** Returns `positionSeconds` in the last chapter, so that an extra key press cannot end a class. */
 export function getNextChapterStart(chapters: Chapter[], positionSeconds: number): number {
   return chapters[findChapterIndex(chapters, positionSeconds) + 1]?.startSeconds ?? positionSeconds;
 }

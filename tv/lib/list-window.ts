@@ -1,7 +1,7 @@
 /** Items beyond each edge stay mounted, so that spatial navigation can move to them. */
 const OVERSCAN_COUNT = 2;
 
-export type ListWindow<Item> = {
+type ListWindow<Item> = {
   firstVisibleIndex: number;
   mountedItems: { item: Item; index: number }[];
 };

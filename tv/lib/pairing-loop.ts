@@ -7,7 +7,7 @@ import { getTvDeviceId } from '@/tv/lib/device-id';
 import { openPairingSocket, type PairingSocket } from '@/tv/lib/pairing-socket';
 
 export const POLL_INTERVAL_MS = 5000;
-/** Polling continues slowly beside the WebSocket, because a connection can fail without closing. */
+/** Polling continues slowly with a WebSocket, because a connection can fail without closing. */
 export const SUBSCRIBED_POLL_INTERVAL_MS = 30_000;
 
 export type Pairing = {

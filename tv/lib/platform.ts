@@ -21,7 +21,7 @@ export function exitApp(): void {
   else window.close();
 }
 
-/** Returns the name under which this TV appears in her list of signed-in devices. */
+/** Returns the name under which this TV appears in the account's list of signed-in devices. */
 export function getTvName(userAgent: string): string {
   if (/Tizen/.test(userAgent)) return 'Samsung TV';
   return /Web[0O]S/i.test(userAgent) ? 'LG TV' : 'Smart TV';

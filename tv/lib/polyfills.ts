@@ -14,7 +14,7 @@ function findLast(this: unknown[], predicate: Predicate): unknown {
 export function installPolyfills(): void {
   for (const [name, value] of Object.entries({ findLast, findLastIndex })) {
     if (name in Array.prototype) continue;
-    // eslint-disable-next-line no-extend-native
+    // eslint-disable-next-line no-extend-native -- A polyfill must extend the prototype.
     Object.defineProperty(Array.prototype, name, { value, writable: true, configurable: true });
   }
 }

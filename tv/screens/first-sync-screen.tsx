@@ -13,15 +13,15 @@ import { exitApp } from '@/tv/lib/platform';
 export function FirstSyncScreen(): ReactNode {
   const { t } = useTranslation();
   const syncError = useMemberState((state) => state.syncError);
-  const retry = useMutation({ mutationFn: useAccount().syncLoop.syncNow });
+  const syncMutation = useMutation({ mutationFn: useAccount().syncLoop.syncNow });
   if (syncError === null) return <LoadingScreen onBack={exitApp} />;
   return (
     <FocusScope keyHandlers={{ back: exitApp }}>
       <TvLoadError
         title={t('auth.accountFailed')}
         error={syncError}
-        isRetrying={retry.isPending}
-        onRetry={retry.mutate}
+        isRetrying={syncMutation.isPending}
+        onRetry={syncMutation.mutate}
       >
         <SignOutButton />
       </TvLoadError>

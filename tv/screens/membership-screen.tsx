@@ -10,7 +10,7 @@ import { TvButton } from '@/tv/components/ui/tv-button';
 
 const PURCHASE_POLL_INTERVAL_MS = 5000;
 
-/** Shown instead of a class until she subscribes, which only the phone can do. */
+/** Shown instead of a class until the account has an entitlement. The TV has no billing. */
 export function MembershipScreen({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   usePeriodicSync(useAccount().syncLoop, PURCHASE_POLL_INTERVAL_MS);

@@ -8,7 +8,7 @@ import { LoadingScreen } from '@/tv/components/ui/loading-screen';
 import type { TvScreenProps } from '@/tv/lib/routes';
 import { MembershipScreen } from '@/tv/screens/membership-screen';
 
-/** Synchronizes first, so that the saved position and the entitlement are the phone's latest. */
+/** Synchronizes first, so that the saved position and the entitlement are current. */
 export function PlayerScreen({ route, navigation }: TvScreenProps<'Player'>): ReactNode {
   const request = route.params;
   const isEntitled = useIsEntitled();

@@ -16,7 +16,7 @@ const PROGRESS_HEIGHT = 10;
 
 type Props = CardProps & {
   classItem: ClassItem;
-  /** Follow the discipline. The default is the duration. */
+  /** Shown after the discipline. The default is the duration. */
   details?: string[];
   /** Marks a card whose `onPress` starts playback. */
   isPlayable?: boolean;
@@ -24,7 +24,8 @@ type Props = CardProps & {
 };
 
 export function ClassCard({ classItem, details, isPlayable, isDone, ...props }: Props): ReactNode {
-  const fraction = useResumePosition(classItem.id) / (classItem.durationMin * secondsInMinute);
+  const watchedFraction =
+    useResumePosition(classItem.id) / (classItem.durationMin * secondsInMinute);
   return (
     <CoverCard
       {...props}
@@ -35,7 +36,9 @@ export function ClassCard({ classItem, details, isPlayable, isDone, ...props }: 
           <ClassCover classItem={classItem} />
           <Row align="flex-end" gap="insetCard" style={styles.overlay}>
             <View style={styles.progress}>
-              {fraction > 0 && <ProgressBar fractions={[fraction]} height={PROGRESS_HEIGHT} />}
+              {watchedFraction > 0 && (
+                <ProgressBar fractions={[watchedFraction]} height={PROGRESS_HEIGHT} />
+              )}
             </View>
             {isDone && (
               <IconBadge

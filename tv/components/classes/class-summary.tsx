@@ -16,7 +16,7 @@ import { truncatedHeadline, tvSizes } from '@/tv/constants';
 
 type Props = { classItem: ClassItem; titleLineCount: number; descriptionLineCount: number };
 
-/** The title, coach, facts and description of a class. Only the last needs a connection. */
+/** Renders `classItem` at once. The description and the coach's photo need a request. */
 export function ClassSummary({
   classItem,
   titleLineCount,
@@ -24,11 +24,11 @@ export function ClassSummary({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, title, coachName, durationMin, intensity, equipment } = classItem;
-  // No request is sent for the cards that the focus only passes over.
-  const isSettled = useDebouncedValue(id) === id;
-  const { data: detail } = useQuery({ ...getClassOptions({ path: { id } }), enabled: isSettled });
+  // Debounced, so that moving the focus across a row sends no request for each card.
+  const isIdStable = useDebouncedValue(id) === id;
+  const { data: detail } = useQuery({ ...getClassOptions({ path: { id } }), enabled: isIdStable });
   const equipmentNames = equipment.map((name) => t(`classes.equipment.${name}`));
-  const facts = [
+  const metadata = [
     coachName,
     t('common.minutes', { count: durationMin }),
     t(`classes.intensities.${getIntensityName(intensity)}`),
@@ -51,7 +51,7 @@ export function ClassSummary({
           <IconBadge icon="person" color="textSubtle" background="controlBackground" />
         )}
         <Text variant="tvLabel" numberOfLines={titleLineCount}>
-          {facts.join(' · ')}
+          {metadata.join(' · ')}
         </Text>
       </Row>
       <Text

@@ -21,7 +21,7 @@ export function DisciplineClasses({ discipline }: { discipline?: Discipline }): 
     if (query.hasNextPage && !isFetching) void query.fetchNextPage();
   }
 
-  // A retry shows no skeleton, which has nothing to hold the focus.
+  // A retry shows no skeleton, because the skeleton has no focusable element.
   if (!query.isFetched) return <ClassGridSkeleton />;
   if (data?.length === 0) {
     return (

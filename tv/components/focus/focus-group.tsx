@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 
 type Props = ViewProps & { focusKey?: string };
 
-/** Controls that the arrows treat as one region. It remembers which of them had the focus. */
+/** One region for spatial navigation. Entering it focuses its last focused child. */
 export function FocusGroup({ focusKey, ...props }: Props): ReactNode {
   const { ref, focusKey: groupKey } = useFocusable({ focusKey });
   return (

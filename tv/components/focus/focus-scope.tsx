@@ -14,7 +14,7 @@ type Props = ViewProps & {
   isDialog?: boolean;
 };
 
-/** A full-screen layer. While on top, it holds the focus, where it last was, and gets the keys. */
+/** A full-screen focus boundary. While on top, it restores its last focus and handles the keys. */
 export function FocusScope({
   keyHandlers,
   initialFocusKey,

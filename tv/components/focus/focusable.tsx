@@ -6,13 +6,13 @@ export type FocusableProps = Omit<ViewProps, 'children' | 'onFocus'> & {
   focusKey?: string;
   onPress?: () => void;
   onFocus?: () => void;
-  /** Replace the focus movement in their directions. */
+  /** A handler replaces the focus movement in its direction. */
   arrowHandlers?: Partial<Record<Direction, () => void>>;
   /** Must draw a focus indicator. */
   children: (isFocused: boolean) => ReactNode;
 };
 
-/** A control that the arrows reach, and that OK or a pointer remote activates. */
+/** A control that the arrow keys focus, and that the OK key or a pointer remote activates. */
 export function Focusable({
   focusKey,
   onPress,

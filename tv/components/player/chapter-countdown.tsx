@@ -38,7 +38,7 @@ export function ChapterCountdown(): ReactNode {
 const styles = StyleSheet.create({
   countdown: {
     position: 'absolute',
-    top: tvSizes.badge,
+    top: tvSizes.overlayInset,
     left: spacing.insetTv,
     paddingHorizontal: spacing.insetTablet,
     paddingVertical: spacing.insetScreen,

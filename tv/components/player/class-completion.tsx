@@ -16,6 +16,7 @@ import { TvButton } from '@/tv/components/ui/tv-button';
 import { tvSizes } from '@/tv/constants';
 
 const BACKDROP_WIDTH = 1680;
+const SECTION_GAP = 64;
 
 export function ClassCompletion({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ const styles = StyleSheet.create({
   screen: {
     alignItems: 'flex-start',
     justifyContent: 'center',
-    gap: tvSizes.badge,
+    gap: SECTION_GAP,
     padding: spacing.insetTv,
     backgroundColor: darkTheme.colors.screenBackground,
   },

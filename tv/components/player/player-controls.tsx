@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   controls: {
     flex: 1,
     paddingHorizontal: spacing.insetTv,
-    paddingVertical: tvSizes.badge,
+    paddingVertical: tvSizes.overlayInset,
     transitionProperty: 'opacity',
     transitionDuration: '200ms',
   },

@@ -8,7 +8,7 @@ const { screenBackground, scrimStrong, scrimLight, transparent } = darkTheme.col
 
 type Props = { width: number; style?: StyleProp<ViewStyle>; children: ReactNode };
 
-/** Places a 16:9 picture in the top right corner, and fades its left and bottom edges. */
+/** Positions a 16:9 image in the top right corner, and fades its left and bottom edges. */
 export function Backdrop({ width, style, children }: Props): ReactNode {
   return (
     <View
@@ -34,6 +34,6 @@ export function Backdrop({ width, style, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', top: 0, right: 0 },
-  // The overlap hides the picture's edge at fractional scales.
+  // The overlap hides the image's edge at fractional scales.
   fade: { position: 'absolute', top: 0, right: 0, bottom: -2, left: -2 },
 });

@@ -37,7 +37,7 @@ export function TabButton({ label, isSelected, leading, onSelect, ...props }: Pr
 }
 
 const styles = StyleSheet.create({
-  tab: { height: tvSizes.badge, paddingHorizontal: spacing.insetTablet, borderRadius: radii.pill },
+  tab: { height: tvSizes.tab, paddingHorizontal: spacing.insetTablet, borderRadius: radii.pill },
   selected: { backgroundColor: darkTheme.colors.divider },
   focused: { backgroundColor: darkTheme.colors.white },
 });

@@ -9,7 +9,7 @@ import { darkTheme, radii, spacing } from '@/constants/theme';
 import { Focusable } from '@/tv/components/focus/focusable';
 import { tvSizes } from '@/tv/constants';
 
-export type TvButtonProps = {
+type Props = {
   label: string;
   icon?: IconName;
   isLoading?: boolean;
@@ -17,7 +17,7 @@ export type TvButtonProps = {
   onPress: () => void;
 };
 
-export function TvButton({ label, icon, isLoading, ...props }: TvButtonProps): ReactNode {
+export function TvButton({ label, icon, isLoading, ...props }: Props): ReactNode {
   return (
     <Focusable aria-label={label} aria-busy={isLoading} {...props}>
       {(isFocused) => {

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: tvSizes.textMaxWidth,
     gap: spacing.insetCard,
-    padding: tvSizes.badge,
+    padding: tvSizes.overlayInset,
     borderWidth: 2,
     borderColor: darkTheme.colors.divider,
     borderRadius: radii.sheet,
