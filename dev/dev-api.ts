@@ -9,13 +9,6 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 
 export const devApiUrl = `http://${host}:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? 8000}`;
 
-export const TEST_ACCOUNTS = [
-  { email: 'member@example.com', description: 'Member in week 4' },
-  { email: 'new@example.com', description: 'New user' },
-  { email: 'visitor@example.com', description: 'Visitor with a plan' },
-  { email: 'expired@example.com', description: 'Expired member' },
-];
-
 export type CapturedMail = { to: string; subject: string; text: string };
 
 export async function createTestSession(email: string): Promise<SessionToken> {

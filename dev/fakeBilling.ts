@@ -15,7 +15,7 @@ import type {
   StoreTransaction,
 } from '@/modules/store-billing/types';
 
-export const SLOW_REPLY_MS = 8000;
+const SLOW_RESPONSE_DELAY_MS = 8000;
 
 const PRICES: Record<Term, number> = { monthly: 14.99, quarterly: 34.99, semiannual: 59.99 };
 const CURRENCY_BY_REGION: Record<string, string> = { GB: 'GBP', US: 'USD' };
@@ -46,7 +46,7 @@ export function approvePendingPurchase(): void {
 async function simulateConnection(): Promise<void> {
   const { fault } = useFakeStore.getState();
   if (fault === 'outage') throw new Error('The fake store is set to an outage.');
-  if (fault === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_REPLY_MS));
+  if (fault === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
 }
 
 function createPhase(price: number, period: string): PricingPhase {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card, RowGroup } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { darkTheme, sizes, spacing } from '@/constants/theme';
-import { TEST_ACCOUNTS } from '@/dev/dev-api';
 import { useIdentityRequest } from '@/dev/fake-identity-provider';
+import { TestAccountList } from '@/dev/test-account-list';
 import { useBackHandler } from '@/hooks/use-back-handler';
 
 /** Replaces Apple's and Google's account dialogs. */
@@ -29,21 +29,13 @@ export function IdentityChooser(): ReactNode {
         <Text role="heading" variant="sectionTitle">
           {title}
         </Text>
-        <RowGroup>
-          {TEST_ACCOUNTS.map(({ email, description }) => (
-            <ListRow
-              key={email}
-              title={description}
-              subtitle={email}
-              onPress={() => request.resolve(email)}
-            />
-          ))}
+        <TestAccountList onSelect={request.resolve}>
           <ListRow
             title="Fail the sign-in"
             titleColor="statusErrorText"
             onPress={() => request.reject(new Error('The fake identity provider failed.'))}
           />
-        </RowGroup>
+        </TestAccountList>
         <Button label="Cancel" variant="neutral" onPress={() => request.resolve(null)} />
       </Card>
     </ScrollView>

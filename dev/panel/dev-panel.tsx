@@ -16,7 +16,7 @@ import { StorageSection } from '@/dev/panel/storage-section';
 import { ThemeContext } from '@/hooks/use-theme';
 import { useSession } from '@/lib/auth/session';
 
-/** Controls for the fakes. Its trigger sits in the screen's margin, where it covers no content. */
+/** Controls for the fakes. Its trigger is in the screen's margin, where it covers no content. */
 export function DevPanel(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const account = useSession((session) => session.account);

@@ -14,7 +14,7 @@ export function NotifierSection(): ReactNode {
   const { permission, calls } = useFakeNotifier();
   const lastCall = calls.findLast(({ method }) => method !== 'requestPermission');
   const summary =
-    lastCall?.method === 'schedule'
+    lastCall?.method === 'schedule' && lastCall.dates.length > 0
       ? `${lastCall.dates.length} scheduled at ${lastCall.time}, from ${lastCall.dates[0]}`
       : 'None scheduled';
   return (

@@ -4,12 +4,8 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
-import {
-  createTestSession,
-  listCapturedMail,
-  TEST_ACCOUNTS,
-  type CapturedMail,
-} from '@/dev/dev-api';
+import { createTestSession, listCapturedMail, type CapturedMail } from '@/dev/dev-api';
+import { TestAccountList } from '@/dev/test-account-list';
 import { recordDisclaimerAcceptance } from '@/lib/auth/disclaimer';
 import { openSignInLink } from '@/lib/auth/email-link';
 import { startSession } from '@/lib/auth/session';
@@ -46,16 +42,7 @@ export function SignInSection({ onSignIn }: { onSignIn: () => void }): ReactNode
   return (
     <View>
       <SectionHeader title="Test accounts" />
-      <RowGroup>
-        {TEST_ACCOUNTS.map(({ email, description }) => (
-          <ListRow
-            key={email}
-            title={description}
-            subtitle={email}
-            onPress={() => signInAs(email)}
-          />
-        ))}
-      </RowGroup>
+      <TestAccountList onSelect={signInAs} />
       <SectionHeader title="Mailbox" />
       <RowGroup>
         {mail.length === 0 && (

@@ -1,4 +1,3 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { useState, type ReactNode } from 'react';
 
@@ -16,58 +15,10 @@ import {
   listWeekdays,
   toDateKey,
   toLocalDate,
-  toTimeOfDay,
 } from '@/lib/dates/date-key';
-import type { PickerProps, Pickers } from '@/lib/services/pickers';
+import type { PickerProps } from '@/lib/services/pickers';
 
-// The system pickers render nothing in a browser, so the preview draws its own.
-
-const MINUTE_STEP = 15;
-
-function offsetTime(time: string, minuteCount: number): string[] {
-  return toTimeOfDay(addMinutes(toLocalDate('2023-01-15', time), minuteCount)).split(':');
-}
-
-function TimeStepRow({
-  value,
-  onChange,
-  direction,
-}: PickerProps & { direction: -1 | 1 }): ReactNode {
-  const styles = useStyles();
-  const [hour, minute] = value.split(':');
-  const [steppedHour] = offsetTime(value, direction * 60);
-  const [, steppedMinute] = offsetTime(value, direction * MINUTE_STEP);
-  const steps = [
-    { text: steppedHour, time: `${steppedHour}:${minute}` },
-    { text: steppedMinute, time: `${hour}:${steppedMinute}` },
-  ];
-  return (
-    <Row justify="center">
-      {steps.map(({ text, time }, index) => (
-        <Touchable key={index} aria-label={time} onPress={() => onChange(time)} style={styles.step}>
-          <Text variant="article" color="textSubtle">
-            {text}
-          </Text>
-        </Touchable>
-      ))}
-    </Row>
-  );
-}
-
-function TimePicker(props: PickerProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Card role="group" aria-label={props.label}>
-      <TimeStepRow {...props} direction={-1} />
-      <Text variant="headline" isCentered style={styles.selectedTime}>
-        {props.value.replace(':', ' : ')}
-      </Text>
-      <TimeStepRow {...props} direction={1} />
-    </Card>
-  );
-}
-
-function DatePicker({ label, value, onChange }: PickerProps): ReactNode {
+export function PreviewDatePicker({ label, value, onChange }: PickerProps): ReactNode {
   const styles = useStyles();
   const { formatDateLabel, formatWeekday } = useFormatter();
   const weekStartsOn = useWeekStartsOn();
@@ -125,21 +76,7 @@ function DatePicker({ label, value, onChange }: PickerProps): ReactNode {
   );
 }
 
-export const previewPickers: Pickers = { DatePicker, TimePicker };
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  step: {
-    width: sizes.buttonLarge,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  selectedTime: {
-    marginHorizontal: spacing.gapStack,
-    paddingVertical: spacing.gapTight,
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.controlBackground,
-  },
   calendar: { padding: spacing.gapTight },
   weekday: { flex: 1, paddingVertical: spacing.gapTight },
   day: {
