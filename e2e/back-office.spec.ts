@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/e2e/support/addresses';
 import { expect, test } from '@/e2e/support/fixtures';
+import { readVideoSeconds } from '@/e2e/support/video';
 
 const TRANSCODE_TIMEOUT_MS = 60_000;
 
@@ -77,9 +78,7 @@ test('a member streams a class that an editor uploaded', async ({
   await page.getByRole('button', { name: 'Play class' }).tap();
 
   expect((await segmentResponse).ok()).toBe(true);
-  const getPosition = () =>
-    page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
-  await expect.poll(getPosition).toBeGreaterThan(1);
+  await expect.poll(() => readVideoSeconds(page)).toBeGreaterThan(1);
 
   // Keeps the test pattern out of the catalogue that other tests and the screenshots share.
   await editorPage.getByRole('radio', { name: 'Retired' }).check();

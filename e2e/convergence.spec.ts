@@ -60,16 +60,11 @@ function buildOperation({ type, editChoice, value }, { plan }, classItem, update
 async function runSteps(api, devices, classItem) {
   const startTime = Date.now() - OPERATION_COUNT * 1000;
   const operations = [];
-  for (const [index, step] of fc
-    .sample(stepArbitrary, { seed: SEED, numRuns: OPERATION_COUNT, unbiased: true })
-    .entries()) {
+  const steps = fc.sample(stepArbitrary, { seed: SEED, numRuns: OPERATION_COUNT, unbiased: true });
+  for (const [index, step] of steps.entries()) {
     const device = devices[step.deviceIndex];
-    const operation = buildOperation(
-      step,
-      device.getData(),
-      classItem,
-      new Date(startTime + index * 1000).toISOString(),
-    );
+    const updatedAt = new Date(startTime + index * 1000).toISOString();
+    const operation = buildOperation(step, device.getData(), classItem, updatedAt);
     operations.push(operation);
     device.syncLoop.queueOperation(operation);
     if ((index + 1) % SERVER_KILL_INTERVAL === 0) await api.restartServer();
@@ -82,11 +77,11 @@ async function runSteps(api, devices, classItem) {
 test('two devices converge after 1,000 operations with lost requests, restarts and a killed server', async () => {
   test.setTimeout(400_000);
   const account = await createAccount();
-  const initial = await account.getSnapshot();
+  const initialSnapshot = await account.getSnapshot();
   const api = new UnreliableApi(account.session.token, SEED);
   const devices = [new SimulatedDevice(), new SimulatedDevice()];
   let operations;
-  let server;
+  let finalSnapshot;
   try {
     await api.restartServer();
     for (const device of devices) {
@@ -94,10 +89,11 @@ test('two devices converge after 1,000 operations with lost requests, restarts a
       await device.syncLoop.syncNow();
     }
     api.isDroppingRequests = true;
-    operations = await runSteps(api, devices, initial.classes[0]);
+    operations = await runSteps(api, devices, initialSnapshot.classes[0]);
     api.isDroppingRequests = false;
+    // The second round gives each device the operations that the other uploaded in the first.
     for (const device of [...devices, ...devices]) await expect(device.syncLoop.syncNow).toPass();
-    server = (await getSnapshot()).data;
+    finalSnapshot = (await getSnapshot()).data;
   } finally {
     devices.forEach((device) => device.syncLoop?.stopSync());
     await api.killServer();
@@ -106,16 +102,18 @@ test('two devices converge after 1,000 operations with lost requests, restarts a
   const listByType = (type) => operations.filter((operation) => operation.type === type);
 
   await test.step('both devices hold the server’s data', () => {
-    expect(devices.map((device) => device.getData())).toEqual([server, server]);
+    expect(devices.map((device) => device.getData())).toEqual([finalSnapshot, finalSnapshot]);
   });
   await test.step('the server refused nothing', () => {
     expect(devices.flatMap((device) => device.refusals)).toEqual([]);
   });
   await test.step('every workout is counted once', () => {
-    expect(server.history.coaches).toMatchObject([{ classCount: listByType('logWorkout').length }]);
+    expect(finalSnapshot.history.coaches).toMatchObject([
+      { classCount: listByType('logWorkout').length },
+    ]);
   });
   await test.step('the latest writes won', () => {
-    expect(server).toMatchObject({
+    expect(finalSnapshot).toMatchObject({
       hydration: [{ amountMl: listByType('setHydration').at(-1).entry.amountMl }],
       mood: [{ note: listByType('setMood').at(-1).entry.note }],
       playbackPositions: [
@@ -125,20 +123,17 @@ test('two devices converge after 1,000 operations with lost requests, restarts a
   });
   await test.step('every session that was not removed exists once', () => {
     const edits = listByType('editPlan').map(({ edit }) => edit);
-    const doneIds = server.plan.sessions
+    const doneIds = finalSnapshot.plan.sessions
       .filter(({ status }) => status === 'done')
       .map(({ id }) => id);
     const removedIds = edits
       .filter(({ kind }) => kind === 'remove')
       .map(({ sessionId }) => sessionId);
     const expectedIds = [
-      ...initial.plan.sessions.map(({ id }) => id),
+      ...initialSnapshot.plan.sessions.map(({ id }) => id),
       ...edits.flatMap(listAddedIds),
     ].filter((id) => !removedIds.includes(id) && !doneIds.includes(id));
-    expect(
-      listPendingSessions(server.plan)
-        .map(({ id }) => id)
-        .sort(),
-    ).toEqual(expectedIds.sort());
+    const pendingIds = listPendingSessions(finalSnapshot.plan).map(({ id }) => id);
+    expect(pendingIds.sort()).toEqual(expectedIds.sort());
   });
 });

@@ -29,6 +29,7 @@ test('acceptance check 6: a downloaded favourite plays in airplane mode', async 
 });
 
 test('a download that a restart interrupted can be retried', async ({ page, openTab }) => {
+  // The size request succeeds, and the GET stays pending.
   await page.route(
     VIDEO_URL_PATTERN,
     (route) => route.request().method() === 'HEAD' && route.continue(),

@@ -37,6 +37,7 @@ test('acceptance check 5: 15–20 minutes without equipment gives only such clas
 
   expect(classes.length).toBeGreaterThan(0);
   for (const { durationMin, equipment } of classes) {
+    expect(durationMin).toBeGreaterThanOrEqual(15);
     expect(durationMin).toBeLessThanOrEqual(20);
     expect(equipment).toEqual([]);
   }
@@ -47,7 +48,7 @@ test('acceptance check 5: 15–20 minutes without equipment gives only such clas
   await expect(page.getByText('None', { exact: true })).toBeVisible();
 });
 
-test('search forgives a typo', async ({ page, signIn, openTab }) => {
+test('search tolerates a typo', async ({ page, signIn, openTab }) => {
   await signIn();
   await openTab('Explore');
   await page.getByRole('searchbox').pressSequentially('Yoag');
@@ -76,8 +77,11 @@ test('mounted tiles stay bounded while she scrolls through many pages', async ({
 
   // Counts elements rather than roles, so that recycled tiles count even if they are hidden.
   expect(await locateGrid(page).locator('img').count()).toBeLessThan(70);
-  await openTab('Explore');
-  await expect(page.getByRole('heading', { name: 'Programs' })).toBeInViewport();
+
+  await test.step('pressing the tab again scrolls to the top', async () => {
+    await openTab('Explore');
+    await expect(page.getByRole('heading', { name: 'Programs' })).toBeInViewport();
+  });
 });
 
 test('going back from a class keeps her position in the grid', async ({

@@ -20,15 +20,17 @@ async function findSharedIngredient({ api }: TestAccount) {
   const { data: weeks } = await api.get<MealPlanPage>('/meal-plans');
   const week = weeks.items.find(({ weekStart }) => weekStart === getMenuWeekStart(getToday()))!;
   const { data: plan } = await api.get<MealPlan>(`/meal-plans/${week.id}`);
-  const uses = listMeals(plan)
+  const occurrences = listMeals(plan)
     .flatMap(({ recipe }) => recipe.ingredients.map((row) => ({ ...row, recipe })))
     .filter(({ aisle, unit }) => aisle === 'produce' && unit === 'g')
     .sort((first, second) => first.name.localeCompare(second.name));
-  const { name } = uses.find((use) =>
-    uses.some((other) => other.name === use.name && other.recipe !== use.recipe),
+  const { name } = occurrences.find((occurrence) =>
+    occurrences.some(
+      (other) => other.name === occurrence.name && other.recipe !== occurrence.recipe,
+    ),
   )!;
-  const gramsPerPerson = uses
-    .filter((use) => use.name === name)
+  const gramsPerPerson = occurrences
+    .filter((occurrence) => occurrence.name === name)
     .reduce((sum, { qty, recipe }) => sum + qty / recipe.servings, 0);
   return { name, gramsPerPerson };
 }

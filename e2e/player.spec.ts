@@ -16,7 +16,7 @@ async function playTodaysClass(page: Page) {
   await expectPlaybackToAdvance(page);
 }
 
-async function dragFinger(page: Page, from: [number, number], to: [number, number]) {
+async function dispatchTouchDrag(page: Page, from: [number, number], to: [number, number]) {
   const session = await page.context().newCDPSession(page);
   for (const fraction of [0, 0.1, 0.25, 0.5, 0.75, 1]) {
     const x = from[0] + (to[0] - from[0]) * fraction;
@@ -86,8 +86,8 @@ test('dragging seeks and minimizes, and the class continues after a rotation', a
   const bar = (await page.getByRole('slider').boundingBox())!;
   const barY = bar.y + bar.height / 2;
 
-  await dragFinger(page, [bar.x + 5, barY], [bar.x + bar.width / 2, barY]);
-  await dragFinger(page, [195, 160], [195, 500]);
+  await dispatchTouchDrag(page, [bar.x + 5, barY], [bar.x + bar.width / 2, barY]);
+  await dispatchTouchDrag(page, [195, 160], [195, 500]);
   await page.setViewportSize({ width: 844, height: 390 });
   await page.getByRole('button', { name: /^Open player/ }).click();
 
@@ -104,7 +104,7 @@ test('full screen works by touch in a window that cannot rotate', async ({ page,
   await page.getByRole('button', { name: 'Full screen' }).tap();
   await page.getByRole('button', { name: 'Show controls' }).tap();
   await page.getByRole('button', { name: 'Forward 15 seconds' }).tap();
-  await dragFinger(page, [195, 160], [195, 500]);
+  await dispatchTouchDrag(page, [195, 160], [195, 500]);
 
   await expect(page.getByRole('button', { name: /^Open player/ })).toBeVisible();
   await expectPlaybackToAdvance(page);

@@ -6,7 +6,7 @@ import { approveTv, openTv } from '@/e2e/support/tv';
 import { expectPlaybackToAdvance, skipToEnd } from '@/e2e/support/video';
 import { addDaysToKey, toLocalDate } from '@/lib/dates/date-key';
 
-test('a member’s plan stays whole over three irregular weeks', async ({
+test('a member’s plan stays consistent over three irregular weeks', async ({
   page,
   context,
   signIn,
@@ -16,7 +16,7 @@ test('a member’s plan stays whole over three irregular weeks', async ({
   test.slow();
   const account = await signIn();
   const { plan, classes } = await account.getSnapshot();
-  const browserSession = await context.newCDPSession(page);
+  const cdpSession = await context.newCDPSession(page);
   const getDate = (dayIndex: number) => addDaysToKey(plan.startDate, dayIndex);
   const getPlayLabel = (sessionIndex: number) =>
     `Play ${classes.find(({ id }) => id === plan.sessions[sessionIndex].classId).title}`;
@@ -25,8 +25,8 @@ test('a member’s plan stays whole over three irregular weeks', async ({
     for (const name of names) await page.getByRole('button', { name }).click();
   }
 
-  async function reopenAt(time: Date, timezoneId = '') {
-    await browserSession.send('Emulation.setTimezoneOverride', { timezoneId });
+  async function restartAppAt(time: Date, timezoneId = '') {
+    await cdpSession.send('Emulation.setTimezoneOverride', { timezoneId });
     await page.clock.setSystemTime(time);
     await page.reload();
   }
@@ -42,13 +42,13 @@ test('a member’s plan stays whole over three irregular weeks', async ({
   await test.step('she trains on the first day', () => finishSession(0));
 
   await test.step('she misses two training days and continues with the next class', async () => {
-    await reopenAt(toLocalDate(getDate(5)));
+    await restartAppAt(toLocalDate(getDate(5)));
     await finishSession(1);
   });
 
   await test.step('she flies to Auckland, where it is a day later, and trains offline', async () => {
     await goOffline(page);
-    await reopenAt(new Date(`${getDate(8)}T13:00:00Z`), 'Pacific/Auckland');
+    await restartAppAt(new Date(`${getDate(8)}T13:00:00Z`), 'Pacific/Auckland');
     await pressButtons('Options for', 'You trained without the video', 'Mark as done');
     await goOnline(page);
     await expect
@@ -57,7 +57,7 @@ test('a member’s plan stays whole over three irregular weeks', async ({
   });
 
   await test.step('at home, she swaps a class and adds a program', async () => {
-    await reopenAt(toLocalDate(getDate(14)));
+    await restartAppAt(toLocalDate(getDate(14)));
     await pressButtons('Options for', 'Swap class');
     await locateClassTiles(page).first().click();
     await pressButtons('Swap to this class');
@@ -75,7 +75,7 @@ test('a member’s plan stays whole over three irregular weeks', async ({
 
   await test.step('her subscription lapses and she subscribes again', async () => {
     await createAccount({ email: account.email, entitlementStatus: 'expired' });
-    await reopenAt(toLocalDate(getDate(21)));
+    await restartAppAt(toLocalDate(getDate(21)));
     await pressButtons('Play ', 'Subscribe for', 'Play ');
     await expectPlaybackToAdvance(page);
   });

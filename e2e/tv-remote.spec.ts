@@ -10,16 +10,18 @@ import {
 } from '@/e2e/support/tv';
 
 const KEY_CODES = { tizenBack: 10009, webOsBack: 461, play: 415, pause: 19, fastForward: 417 };
+const GRID_COLUMN_COUNT = 3;
 
 test('Back returns to the same card, on a later page of a discipline', async ({ page: tv }) => {
   const { api } = await openPairedTv(tv);
   const { data } = await api.get('/classes?discipline=yoga&limit=40');
-  const expectedTitle = data.items[37].title;
+  const targetIndex = 12 * GRID_COLUMN_COUNT + 1;
+  const expectedTitle = data.items[targetIndex].title;
   await pressKeys(tv, 'ArrowUp', 'ArrowRight', 'Enter', 'ArrowDown', 'ArrowDown');
   await expect(tv.getByText(data.items[0].title).first()).toBeVisible();
 
   await pressKeys(tv, 'Enter', 'ArrowRight');
-  for (let index = 4; index <= 37; index += 3) {
+  for (let index = GRID_COLUMN_COUNT + 1; index <= targetIndex; index += GRID_COLUMN_COUNT) {
     await expect(tv.getByText(data.items[index].title).first()).toBeAttached();
     await pressKeys(tv, 'ArrowDown');
   }

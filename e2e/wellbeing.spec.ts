@@ -6,8 +6,9 @@ test('acceptance check 8: four taps show 1000 of 2000 ml, also after a restart',
 }) => {
   const total = page.getByRole('button', { name: '1,000 of 2,000 ml water' });
   await signIn();
-  for (let index = 0; index < 4; index += 1)
+  for (let index = 0; index < 4; index += 1) {
     await page.getByRole('button', { name: '+250 ml' }).tap();
+  }
   await expect(total).toBeVisible();
 
   await page.reload();
