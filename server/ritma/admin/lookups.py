@@ -15,8 +15,8 @@ from ritma.admin.search import SEARCH_TEXTS, build_match_condition
 from ritma.catalogue.models import ClassModel, CoachModel
 from ritma.core.publishing import PublicationStatus, PublishableModel
 from ritma.core.schemas import Schema
-from ritma.core.search import normalize_query
 from ritma.nutrition.models import IngredientModel, RecipeModel
+from ritma.search.service import normalize_query
 
 LookupKind = Literal["coaches", "classes", "recipes", "ingredients"]
 

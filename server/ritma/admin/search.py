@@ -4,8 +4,8 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, tru
 
 from ritma.admin.content import Content
 from ritma.catalogue.models import ClassModel, CoachModel, ProgramModel
-from ritma.core.search import normalize_query
 from ritma.nutrition.models import ArticleModel, IngredientModel, MealPlanModel, RecipeModel
+from ritma.search.service import normalize_query
 
 
 def join_terms(*terms: object) -> ColumnElement[str]:

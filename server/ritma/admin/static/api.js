@@ -1,4 +1,4 @@
-export const API_URL = '/admin/api';
+const API_URL = '/admin/api';
 
 const NETWORK_ERROR_MESSAGE = 'Ritma couldn’t be reached. Check your connection and try again.';
 
@@ -27,8 +27,12 @@ function sendRequest(method, path, { body, csrfToken, onProgress, signal } = {})
   });
 }
 
-export function fetchJson(path) {
-  return sendRequest('GET', path);
+export function isAbortError(error) {
+  return error.name === 'AbortError';
+}
+
+export function fetchJson(path, options) {
+  return sendRequest('GET', path, options);
 }
 
 /** Rejects if the session has ended. The token changes when the editor signs in again. */
@@ -36,6 +40,6 @@ export async function fetchCsrfToken() {
   return (await fetchJson('/session')).csrfToken;
 }
 
-export async function sendChange(method, path, options = {}) {
+export async function sendMutation(method, path, options = {}) {
   return sendRequest(method, path, { ...options, csrfToken: await fetchCsrfToken() });
 }

@@ -97,12 +97,15 @@ video {
 }
 .meal-grid {
   width: 100%;
-  min-width: 760px;
+  min-width: 900px;
   table-layout: fixed;
 }
 .meal-grid :is(td, th) {
   position: relative;
   padding: 4px;
+}
+.meal-grid td {
+  vertical-align: top;
 }
 .meal-grid .select2-container .select2-selection {
   min-height: 64px;
@@ -113,32 +116,32 @@ video {
 
 .select2-container--default .select2-selection--single {
   height: auto;
+  padding: 0;
+}
+.select2-selection__arrow {
+  display: none;
 }
 .select2-container--default .select2-selection--single .select2-selection__rendered {
-  padding: 11px 28px 11px 16px;
+  padding: 11px 36px 11px 16px;
   color: var(--text);
   line-height: 20px;
   white-space: normal;
 }
-.select2-container--default
-  .select2-selection--single
-  :is(.select2-selection__arrow, .select2-selection__clear) {
-  right: 6px;
-  height: 42px;
-}
 .meal-grid .select2-container .select2-selection .select2-selection__clear {
   position: absolute;
   right: 0;
-  width: 28px;
+  width: 36px;
+  height: 42px;
   margin: 0;
 }
-.meal-grid .select2-selection__clear ~ .select2-selection__arrow {
-  display: none;
+.select2-selection:has(.select2-selection__clear) {
+  background-image: none;
 }
 .select2-dropdown {
   overflow: hidden;
   border-color: var(--outline);
   border-radius: var(--radius-control);
+  box-shadow: 0 0 24px rgb(15 23 42 / 20%);
 }
 .select2-container--default .select2-search--dropdown .select2-search__field {
   padding: 8px 12px;

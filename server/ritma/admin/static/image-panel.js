@@ -1,4 +1,4 @@
-import { sendChange } from './api.js';
+import { sendMutation } from './api.js';
 import { handleFileChoice, showMessage } from './panels.js';
 
 function showPreview(preview, url) {
@@ -16,7 +16,7 @@ export function initializeImagePanel(panel) {
   handleFileChoice(panel, {
     async uploadFile(file) {
       showMessage(errorMessage, null);
-      const image = await sendChange('POST', '/images', { body: file });
+      const image = await sendMutation('POST', '/images', { body: file });
       panel.querySelector('input[type=hidden]').value = image.imageKey;
       showPreview(panel.querySelector('.image-preview'), image.url);
     },

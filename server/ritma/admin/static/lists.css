@@ -47,6 +47,10 @@
 .summary-row .item-link {
   margin-right: auto;
 }
+.summary-message {
+  flex: 1 1 200px;
+  text-align: end;
+}
 .count-grid {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(max(240px, 30%), 1fr));

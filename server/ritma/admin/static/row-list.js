@@ -25,13 +25,20 @@ function appendRow(list, template) {
   openLookup(lookup);
 }
 
+/** Moves the focus first, because removing the focused button would return it to the page. */
+function removeRow(row, container) {
+  const nextButton = row.nextElementSibling?.querySelector('[data-row-action=remove]');
+  (nextButton ?? container.querySelector('[data-row-action=add]')).focus();
+  row.remove();
+}
+
 export function initializeRowList(container) {
   const list = container.querySelector('ol');
   const actions = {
     add: () => appendRow(list, container.querySelector('template')),
     up: (row) => row.previousElementSibling && row.after(row.previousElementSibling),
     down: (row) => row.nextElementSibling && row.before(row.nextElementSibling),
-    remove: (row) => row.remove(),
+    remove: (row) => removeRow(row, container),
   };
   container.addEventListener('click', (event) => {
     const button = event.target.closest('[data-row-action]');

@@ -247,13 +247,20 @@ h2,
     gap: 8px;
     height: auto;
     padding-block: 12px;
+    border-right: 0;
   }
   .sidebar nav {
-    display: flex;
+    display: grid;
+    grid-template-columns: repeat(4, auto);
     order: 1;
     width: 100%;
-    overflow-x: auto;
   }
+  .sidebar nav a {
+    justify-content: center;
+    padding-inline: 2px;
+    font-size: 13px;
+  }
+  .sidebar nav .ti,
   .account span {
     display: none;
   }

@@ -1,4 +1,4 @@
-import { fetchJson, sendChange } from './api.js';
+import { fetchJson, isAbortError, sendMutation } from './api.js';
 import { showDefaultImage } from './image-panel.js';
 import { handleFileChoice, showMessage } from './panels.js';
 
@@ -67,10 +67,10 @@ export function initializeVideoPanel(panel) {
     const onProgress = (progressPercent) => renderUpload({ state: 'uploading', progressPercent });
     transferController = new AbortController();
     const { signal } = transferController;
-    showMessage(findElement('refusal'), null);
+    showMessage(findElement('upload-error'), null);
     onProgress(0);
     try {
-      await sendChange('PUT', `${classPath}/upload`, { body: file, onProgress, signal });
+      await sendMutation('PUT', `${classPath}/upload`, { body: file, onProgress, signal });
     } finally {
       transferController = null;
       await refreshStatus();
@@ -80,15 +80,15 @@ export function initializeVideoPanel(panel) {
   handleFileChoice(panel, {
     uploadFile,
     onError(error) {
-      if (error.name !== 'AbortError') showMessage(findElement('refusal'), error.message);
+      if (!isAbortError(error)) showMessage(findElement('upload-error'), error.message);
     },
   });
   findElement('retry').addEventListener('click', () => {
-    sendChange('POST', `${classPath}/upload/retry`).then(refreshStatus, showError);
+    sendMutation('POST', `${classPath}/upload/retry`).then(refreshStatus, showError);
   });
   findElement('cancel').addEventListener('click', () => {
     if (transferController) transferController.abort();
-    else sendChange('DELETE', `${classPath}/upload`).then(refreshStatus, showError);
+    else sendMutation('DELETE', `${classPath}/upload`).then(refreshStatus, showError);
   });
   refreshStatus();
 }

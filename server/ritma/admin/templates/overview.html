@@ -21,7 +21,7 @@
       {% for item, upload in uploads %}
         <div class="summary-row">
           {{ item_link(class_view, item) }}
-          <span class="text-secondary">{{ upload.error_message or upload.progress_percent ~ "%" }}</span>
+          <span class="summary-message text-secondary">{{ upload.error_message or upload.progress_percent ~ "%" }}</span>
           {{ status_tag(upload.state) }}
         </div>
       {% endfor %}

@@ -37,7 +37,7 @@ class ClassForm(WorkoutForm):
         format_value=format_chapters,
         default=list,
         widget=TextArea(),
-        render_kw={"rows": 5, "placeholder": "0:00 Warm-up\n5:30 Main flow\n25:00 Cool-down"},
+        render_kw={"rows": 5, "placeholder": "For example:\n0:00 Warm-up\n5:30 Main flow"},
         description="Optional. One chapter a line: its start time, then its title.",
     )
     new_image_key = create_image_field("Cover", "Without one, a frame of the video is used.")

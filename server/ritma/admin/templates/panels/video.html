@@ -9,7 +9,7 @@
       <progress id="video-progress" class="progress" max="100" value="0"></progress>
     </div>
     <div class="notice tone-danger" role="alert" data-error hidden></div>
-    <div class="notice tone-danger" role="alert" data-refusal hidden></div>
+    <div class="notice tone-danger" role="alert" data-upload-error hidden></div>
     <div class="d-flex flex-wrap gap-2">
       <label class="btn btn-tonal flex-fill" data-choose>
         Upload a video
