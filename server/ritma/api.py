@@ -15,6 +15,7 @@ from ritma.accounts import (
 from ritma.activity import router as activity
 from ritma.billing import router as billing
 from ritma.catalogue import router as catalogue
+from ritma.catalogue import search_router
 from ritma.core.errors import ErrorBody
 from ritma.health import router as health
 from ritma.history import router as history
@@ -28,6 +29,8 @@ from ritma.tv import router as tv
 from ritma.wellbeing import router as wellbeing
 
 ROUTERS = [
+    # Precedes the catalogue, whose /classes/{id} also matches /classes/count.
+    search_router.router,
     catalogue.router,
     sync.router,
     plans.router,

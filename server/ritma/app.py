@@ -31,6 +31,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)

@@ -1,7 +1,9 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from ritma.accounts.models import DeviceKind
 from ritma.accounts.sessions import Principal, SessionExpiredError, authenticate_token
@@ -42,3 +44,22 @@ async def require_detached_session(
 
 
 DetachedPrincipal = Annotated[Principal, Depends(require_detached_session)]
+
+
+async def open_authenticated_connection(
+    credentials: Credentials, request: Request
+) -> AsyncIterator[AsyncConnection]:
+    """Like `require_session`, but yield the autocommit connection that checked the token.
+
+    It is for the most requested reads, where an ORM session and nested dependencies are measurable.
+    """
+    if credentials is None:
+        raise SessionExpiredError
+    async with request.app.state.autocommit_engine.connect() as connection:
+        await authenticate_token(connection, request.app.state.settings, credentials.credentials)
+        yield connection
+
+
+AuthenticatedConnection = Annotated[
+    AsyncConnection, Depends(open_authenticated_connection, scope="function")
+]

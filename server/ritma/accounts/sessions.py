@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from jose import JOSEError, jwt
 from sqlalchemy import bindparam, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from ritma.accounts.models import DeviceKind, DeviceModel
 from ritma.accounts.schemas import SessionToken
@@ -22,6 +22,15 @@ RENEWAL_INTERVAL = timedelta(hours=1)
 SELECT_PRINCIPAL = select(
     DeviceModel.user_id, DeviceModel.id.label("device_id"), DeviceModel.kind.label("device_kind")
 ).where(DeviceModel.id == bindparam("device_id"), DeviceModel.expires_at > func.now())
+UPDATE_SESSION_EXPIRY = (
+    update(DeviceModel)
+    .where(
+        DeviceModel.id == bindparam("device_id"),
+        DeviceModel.last_seen_at < func.now() - RENEWAL_INTERVAL,
+    )
+    .values(last_seen_at=func.now(), expires_at=func.now() + IDLE_LIFETIME)
+    .execution_options(synchronize_session=False)
+)
 
 
 class SessionExpiredError(UnauthorizedError):
@@ -65,7 +74,9 @@ def decode_device_id(token: str, secret_key: str) -> UUID:
         raise SessionExpiredError from None
 
 
-async def authenticate_token(database: AsyncSession, settings: Settings, token: str) -> Principal:
+async def authenticate_token(
+    database: AsyncSession | AsyncConnection, settings: Settings, token: str
+) -> Principal:
     device_id = decode_device_id(token, settings.secret_key.get_secret_value())
     devices = await fetch_rows(database, SELECT_PRINCIPAL, {"device_id": device_id})
     if not devices:
@@ -74,9 +85,4 @@ async def authenticate_token(database: AsyncSession, settings: Settings, token: 
 
 
 async def renew_session(database: AsyncSession, device_id: UUID) -> None:
-    now = datetime.now(UTC)
-    await database.execute(
-        update(DeviceModel)
-        .where(DeviceModel.id == device_id, DeviceModel.last_seen_at < now - RENEWAL_INTERVAL)
-        .values(last_seen_at=now, expires_at=now + IDLE_LIFETIME)
-    )
+    await database.execute(UPDATE_SESSION_EXPIRY, {"device_id": device_id})

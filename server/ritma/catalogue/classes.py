@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ritma.catalogue.models import ClassModel, CoachModel
 from ritma.catalogue.schemas import ClassDetail, ClassItem
 from ritma.core.errors import InvalidFieldError, NotFoundError
-from ritma.core.rows import RowSelect, fetch_rows
+from ritma.core.rows import RowSelect, select_json_array
 from ritma.media.images import select_image_url
 from ritma.media.video_storage import STREAM_FILE, VIDEO_FILE
 from ritma.media.video_urls import build_preview_url, sign_video_directory_url
@@ -47,14 +47,15 @@ def select_class_items(base_url: str) -> RowSelect:
 
 @lru_cache(maxsize=8)
 def select_released_class_items(base_url: str) -> RowSelect:
-    return select_class_items(base_url).where(HAS_REQUESTED_ID, ClassModel.is_released())
+    items = select_class_items(base_url).where(HAS_REQUESTED_ID, ClassModel.is_released())
+    return select(select_json_array(items))
 
 
 async def load_class_items(
     database: AsyncSession, *, base_url: str, class_ids: Collection[int]
 ) -> list[ClassItem]:
     statement = select_released_class_items(base_url)
-    rows = await fetch_rows(database, statement, {"class_ids": list(class_ids)})
+    rows = (await database.scalars(statement, {"class_ids": list(class_ids)})).one()
     return [ClassItem.model_validate(row) for row in rows]
 
 

@@ -91,6 +91,20 @@ class ClassModel(PublishableModel):
     coach: Mapped[CoachModel] = relationship()
 
 
+class ClassCountModel(Base):
+    """The number of listed and upcoming classes with these attributes. A trigger maintains it."""
+
+    __tablename__ = "class_counts"
+
+    discipline_id: Mapped[str] = mapped_column(Text, primary_key=True)
+    level: Mapped[str] = mapped_column(Text, primary_key=True)
+    place: Mapped[str] = mapped_column(Text, primary_key=True)
+    intensity: Mapped[int] = mapped_column(primary_key=True)
+    duration_min: Mapped[int] = mapped_column(primary_key=True)
+    equipment: Mapped[list[str]] = mapped_column(ARRAY(Text), primary_key=True)
+    class_count: Mapped[int]
+
+
 class ProgramModel(PublishableModel):
     __tablename__ = "programs"
 

@@ -4,21 +4,10 @@ from fastapi import APIRouter, Depends, Query
 
 from ritma.accounts.dependencies import require_session
 from ritma.billing.dependencies import CurrentEntitlement
-from ritma.catalogue.class_search import count_matching_classes, search_classes
 from ritma.catalogue.classes import load_class_detail
 from ritma.catalogue.coaches import load_coach, load_coach_page
 from ritma.catalogue.programs import load_program_detail, load_program_page
-from ritma.catalogue.schemas import (
-    ClassCount,
-    ClassDetail,
-    ClassFilters,
-    ClassPage,
-    ClassPageQuery,
-    Coach,
-    CoachPage,
-    ProgramDetail,
-    ProgramPage,
-)
+from ritma.catalogue.schemas import ClassDetail, Coach, CoachPage, ProgramDetail, ProgramPage
 from ritma.core.pagination import PageQuery
 from ritma.core.schemas import ContentId
 from ritma.dependencies import AppSettings, BaseUrl, Database, use_autocommit
@@ -26,20 +15,6 @@ from ritma.dependencies import AppSettings, BaseUrl, Database, use_autocommit
 router = APIRouter(
     tags=["catalogue"], dependencies=[Depends(use_autocommit), Depends(require_session)]
 )
-
-
-@router.get("/classes")
-async def list_classes(
-    query: Annotated[ClassPageQuery, Query()], database: Database, base_url: BaseUrl
-) -> ClassPage:
-    return await search_classes(database, base_url=base_url, query=query)
-
-
-@router.get("/classes/count")
-async def count_classes(
-    filters: Annotated[ClassFilters, Query()], database: Database
-) -> ClassCount:
-    return ClassCount(count=await count_matching_classes(database, filters))
 
 
 @router.get("/classes/{id}")

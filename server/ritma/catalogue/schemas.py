@@ -6,7 +6,7 @@ from pydantic import ConfigDict, Field
 from ritma.catalogue.enums import Discipline, Equipment, Level, Place
 from ritma.core.pagination import PageQuery
 from ritma.core.schemas import ContentId, Schema, Timestamp
-from ritma.core.search import SearchQuery
+from ritma.search.service import SearchQuery
 
 DurationBand = Literal["15-20", "21-30", "31-45", "46-60"]
 Minutes = Annotated[int, Field(ge=0, le=600)]

@@ -25,11 +25,10 @@ class PublishableModel(Base):
 
     @property
     def effective_status(self) -> PublicationStatus:
-        """`status`, except that scheduled content is published once its time has come."""
-        is_due = self.status == PublicationStatus.SCHEDULED and self.published_at <= datetime.now(
-            UTC
-        )
-        return PublicationStatus.PUBLISHED if is_due else self.status
+        """`status`, except that scheduled content is published from `published_at` on."""
+        if self.status == PublicationStatus.SCHEDULED and self.published_at <= datetime.now(UTC):
+            return PublicationStatus.PUBLISHED
+        return self.status
 
     @classmethod
     def has_effective_status(cls, status: PublicationStatus) -> ColumnElement[bool]:
@@ -46,3 +45,12 @@ class PublishableModel(Base):
     def is_listed(cls) -> ColumnElement[bool]:
         """Condition for lists, search results and new plans."""
         return and_(cls.is_released(), cls.status != PublicationStatus.RETIRED)
+
+    @classmethod
+    def is_upcoming(cls) -> ColumnElement[bool]:
+        """Condition for rows that will be listed from `published_at` on, which is in the future."""
+        return and_(
+            cls.status != PublicationStatus.DRAFT,
+            cls.status != PublicationStatus.RETIRED,
+            cls.published_at > func.now(),
+        )

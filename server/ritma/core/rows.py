@@ -30,5 +30,8 @@ def select_json_object(statement: RowSelect) -> ColumnElement[Any]:
 
 
 def select_json_array(statement: RowSelect) -> ColumnElement[Any]:
-    """Return a column with the rows of `statement`, in order, as a JSON array of objects."""
+    """Return a column with the rows of `statement`, in order, as a JSON array of objects.
+
+    The driver decodes one JSON value faster than the same data as rows and columns.
+    """
     return func.to_json(func.array(select(statement.subquery().table_valued()).scalar_subquery()))

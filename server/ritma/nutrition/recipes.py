@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ritma.core.errors import NotFoundError
 from ritma.core.pagination import fetch_offset_page
 from ritma.core.rows import RowSelect
-from ritma.core.search import build_search_conditions, load_spellings
 from ritma.media.images import select_image_url
 from ritma.nutrition.models import IngredientModel, RecipeIngredientModel, RecipeModel
 from ritma.nutrition.schemas import (
@@ -18,6 +17,7 @@ from ritma.nutrition.schemas import (
     RecipePageQuery,
     RecipePreview,
 )
+from ritma.search.service import build_search_conditions, load_spellings
 
 
 def select_previews(base_url: str) -> RowSelect:

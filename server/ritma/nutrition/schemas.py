@@ -4,8 +4,8 @@ from pydantic import Field
 
 from ritma.core.pagination import PageQuery
 from ritma.core.schemas import Schema
-from ritma.core.search import SearchQuery
 from ritma.nutrition.enums import Aisle, DietTag, MealSlot, Unit
+from ritma.search.service import SearchQuery
 
 
 class RecipePageQuery(PageQuery):

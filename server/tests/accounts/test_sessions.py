@@ -1,5 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
 from jose import jwt
 from sqlalchemy import select, update
 
@@ -15,9 +16,11 @@ def test_token_signed_with_another_key_is_unauthorized(visitor):
     assert visitor.get("/sync").status_code == 401
 
 
-def test_sign_out_revokes_the_token(visitor):
+@pytest.mark.parametrize("path", ["/sync", "/classes", "/classes/count"])
+def test_sign_out_revokes_the_token(visitor, path):
+    visitor.get(path).raise_for_status()
     visitor.post("/auth/sign-out")
-    assert visitor.get("/sync").status_code == 401
+    assert visitor.get(path).status_code == 401
 
 
 def test_sign_out_keeps_other_devices_signed_in(sign_in):

@@ -2,6 +2,21 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+FILTER_CASES = [
+    ({"discipline": ["yoga", "hiit"]}, {"Core Flow", "Tabata"}),
+    ({"intensity": 1}, {"Core Flow"}),
+    ({"durationBand": ["15-20", "46-60"]}, {"Core Flow", "Tabata", "Deadlifts"}),
+    ({"minDuration": 21, "maxDuration": 30}, {"Coastal Ride"}),
+    ({"equipment": "none"}, {"Tabata"}),
+    ({"equipment": ["none", "bike"]}, {"Tabata", "Coastal Ride"}),
+    ({"equipment": "mat", "durationBand": "15-20"}, {"Core Flow"}),
+    ({"level": "advanced"}, {"Deadlifts"}),
+    ({"place": "gym"}, {"Deadlifts"}),
+    ({"place": "gym", "intensity": 1}, set()),
+    ({"equipment": "mat", "q": "core"}, {"Core Flow"}),
+    ({"publishedAfter": "2026-06-01T00:00:00Z"}, set()),
+]
+
 
 def list_titles(account, **parameters):
     items = account.get("/classes", params=parameters).raise_for_status().json()["items"]
@@ -24,21 +39,7 @@ def catalogue(content):
     )
 
 
-@pytest.mark.parametrize(
-    ("parameters", "expected"),
-    [
-        ({"discipline": ["yoga", "hiit"]}, {"Core Flow", "Tabata"}),
-        ({"intensity": 1}, {"Core Flow"}),
-        ({"durationBand": ["15-20", "46-60"]}, {"Core Flow", "Tabata", "Deadlifts"}),
-        ({"minDuration": 21, "maxDuration": 30}, {"Coastal Ride"}),
-        ({"equipment": "none"}, {"Tabata"}),
-        ({"equipment": ["none", "bike"]}, {"Tabata", "Coastal Ride"}),
-        ({"equipment": "mat", "durationBand": "15-20"}, {"Core Flow"}),
-        ({"level": "advanced"}, {"Deadlifts"}),
-        ({"place": "gym"}, {"Deadlifts"}),
-        ({"publishedAfter": "2026-06-01T00:00:00Z"}, set()),
-    ],
-)
+@pytest.mark.parametrize(("parameters", "expected"), FILTER_CASES)
 def test_filters_select_matching_classes(visitor, catalogue, parameters, expected):
     assert list_titles(visitor, **parameters) == expected
 
@@ -84,8 +85,9 @@ def test_same_filter_applies_each_requests_own_values(visitor, catalogue):
     assert titles == [{"Core Flow"}, {"Tabata"}]
 
 
-def test_count_uses_the_same_filters(visitor, catalogue):
-    assert visitor.get("/classes/count?equipment=mat").json() == {"count": 2}
+@pytest.mark.parametrize(("parameters", "expected"), FILTER_CASES)
+def test_count_uses_the_same_filters(visitor, catalogue, parameters, expected):
+    assert visitor.get("/classes/count", params=parameters).json() == {"count": len(expected)}
 
 
 def test_pages_list_each_class_once(visitor, content):

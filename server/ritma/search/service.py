@@ -20,7 +20,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import array
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from ritma.search.models import SearchWordModel
@@ -55,7 +55,7 @@ def select_spellings(table_name: str) -> Select[list[str]]:
 
 
 async def load_spellings(
-    database: AsyncSession, column: InstrumentedAttribute[str], query: str
+    database: AsyncSession | AsyncConnection, column: InstrumentedAttribute[str], query: str
 ) -> list[list[str]]:
     """Return the spellings to search `column` for, per word of `query`.
 
