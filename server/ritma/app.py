@@ -20,7 +20,9 @@ MAX_REQUEST_BYTES = 256 * 1024
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     configure_logging(settings.log_level)
-    engine = create_api_engine(settings)
+    # The engines share one pool. Its default is autocommit, so that reads need not switch modes.
+    autocommit_engine = create_api_engine(settings, isolation_level="AUTOCOMMIT")
+    engine = autocommit_engine.execution_options(isolation_level="READ COMMITTED")
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
@@ -31,7 +33,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = async_sessionmaker(engine, expire_on_commit=False)
-    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+    app.state.autocommit_engine = autocommit_engine
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)

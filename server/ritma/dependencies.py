@@ -50,9 +50,9 @@ Database = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
 SessionFactory = Annotated[async_sessionmaker[AsyncSession], Depends(get_session_factory)]
 
 
-async def use_autocommit(database: Database) -> None:
+async def use_autocommit(database: Database, connection: HTTPConnection) -> None:
     """Save the BEGIN and COMMIT round trips of routes whose statements are independent.
 
     It must precede every dependency that runs a query.
     """
-    await database.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    database.bind = connection.app.state.autocommit_engine

@@ -3,8 +3,10 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Engine, Enum, MetaData, NullPool, create_engine, event, make_url
 from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
@@ -64,13 +66,17 @@ def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
         raise DisconnectionError
 
 
-def create_api_engine(settings: Settings) -> AsyncEngine:
+def create_api_engine(
+    settings: Settings, *, isolation_level: IsolationLevel = "READ COMMITTED"
+) -> AsyncEngine:
     engine = create_async_engine(
         settings.database_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        isolation_level=isolation_level,
         skip_autocommit_rollback=True,
+        json_deserializer=from_json,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": CONNECTION_OPTIONS},
     )
