@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -21,6 +22,8 @@ export function AppProviders({ services, children }: Props): ReactNode {
         <ServicesContext value={services}>
           <ThemeProvider theme={theme}>
             <StatusBar style="auto" />
+            {/* Without this entry, Android's bar would stay hidden after the player unmounts. */}
+            <NavigationBar style="auto" hidden={false} />
             {children}
             <ToastHost />
             <ConfirmationHost />

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,6 +68,7 @@ export function ActivePlayer({ request }: { request: PlaybackRequest }): ReactNo
               style={[StyleSheet.absoluteFill, { width, height }, controlsStyle]}
             >
               <StatusBar style="light" hidden={isFullScreen} />
+              <NavigationBar style="light" hidden={isFullScreen} />
               {isFullScreen ? (
                 <FullScreenControls dragGesture={dragGesture} />
               ) : (
