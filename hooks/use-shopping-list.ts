@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount, useMemberData, useQueueOperation } from '@/hooks/use-account';
-import type { ShoppingItem, ShoppingItemContent } from '@/lib/api/generated';
+import type { ShoppingItem, ShoppingItemContent, Snapshot } from '@/lib/api/generated';
 import type { DateKey } from '@/lib/dates/date-key';
 import { showToast } from '@/lib/feedback/toast';
 import { replaceMenuItems, upsertItems } from '@/lib/shopping/items';
@@ -11,9 +11,23 @@ import { mergeIngredients, type ShoppingRow } from '@/lib/shopping/merging';
 import { MAX_SHOPPING_ITEMS } from '@/lib/shopping/validation';
 import { selectMemberData } from '@/lib/sync/member-store';
 
+const rowsByItems = new WeakMap<ShoppingItem[], ShoppingRow[]>();
+
+/** Merges once for each `shoppingItems` array, however many components read the rows. */
+function selectShoppingRows({ shoppingItems }: Snapshot): ShoppingRow[] {
+  const rows = rowsByItems.get(shoppingItems) ?? mergeIngredients(shoppingItems);
+  rowsByItems.set(shoppingItems, rows);
+  return rows;
+}
+
 export function useShoppingRows(): { rows: ShoppingRow[]; checkedRows: ShoppingRow[] } {
-  const rows = mergeIngredients(useMemberData((data) => data.shoppingItems));
+  const rows = useMemberData(selectShoppingRows);
   return { rows, checkedRows: rows.filter((row) => row.checked) };
+}
+
+/** Returns undefined once the row has been deleted. */
+export function useShoppingRow(rowKey: string): ShoppingRow | undefined {
+  return useMemberData((data) => selectShoppingRows(data).find(({ key }) => key === rowKey));
 }
 
 /** Returns the week of the menu that is on the shopping list, or null. */

@@ -9,14 +9,15 @@ import { ShoppingProgress } from '@/components/shopping/shopping-progress';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { useMemberData } from '@/hooks/use-account';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useWeekFormatter } from '@/hooks/use-menus';
-import { useShoppingRows, useShoppingWeekStart } from '@/hooks/use-shopping-list';
+import { useShoppingWeekStart } from '@/hooks/use-shopping-list';
 
 export function ShoppingListScreen(): ReactNode {
   const { t } = useTranslation();
   const formatWeek = useWeekFormatter();
-  const { rows, checkedRows } = useShoppingRows();
+  const hasRows = useMemberData((data) => data.shoppingItems.length > 0);
   const weekStart = useShoppingWeekStart();
   const listRef = useRef<AisleListRef>(null);
   const [isEditing, setIsEditing] = useState(false);
@@ -32,7 +33,6 @@ export function ShoppingListScreen(): ReactNode {
     listRef.current?.getScrollResponder()?.scrollTo({ y: 0 });
   }
 
-  const hasRows = rows.length > 0;
   const headerAction = isEditing ? (
     <IconButton
       icon="checkmark"
@@ -58,8 +58,8 @@ export function ShoppingListScreen(): ReactNode {
       }
       footer={<AddItemForm onAdded={scrollToTop} />}
     >
-      {hasRows && <ShoppingProgress checked={checkedRows.length} total={rows.length} />}
-      <AisleList ref={listRef} rows={rows} isEditing={isEditing} />
+      {hasRows && <ShoppingProgress />}
+      <AisleList ref={listRef} isEditing={isEditing} />
       {areOptionsOpen && (
         <ListOptionsSheet
           onEdit={() => setIsEditing(true)}

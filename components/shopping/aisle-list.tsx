@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
@@ -12,9 +12,11 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLayout } from '@/hooks/use-layout';
+import { useShoppingRows } from '@/hooks/use-shopping-list';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Aisle } from '@/lib/api/generated';
-import { groupByAisle, type AisleSection, type ShoppingRow } from '@/lib/shopping/merging';
+import { isDeepEqual } from '@/lib/collections';
+import { groupByAisle } from '@/lib/shopping/merging';
 
 const AISLE_ICONS: Record<Aisle, IconName> = {
   other: 'create-outline',
@@ -52,19 +54,23 @@ function EmptyList(): ReactNode {
   );
 }
 
-export type AisleListRef = SectionList<ShoppingRow, AisleSection>;
+/** `data` holds the keys of the aisle's rows. */
+type Section = { key: Aisle; data: string[] };
 
-type Props = { rows: ShoppingRow[]; isEditing: boolean; ref: Ref<AisleListRef> };
+export type AisleListRef = SectionList<string, Section>;
 
-export function AisleList({ rows, isEditing, ref }: Props): ReactNode {
+type Props = { isEditing: boolean; ref: Ref<AisleListRef> };
+
+function SectionedRows({ sections, isEditing, ref }: Props & { sections: Section[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { columnInset } = useLayout();
   return (
     <SectionList
       ref={ref}
-      sections={groupByAisle(rows).map((section) => ({ ...section, key: section.aisle }))}
-      renderSectionHeader={({ section: { aisle } }) => (
+      sections={sections}
+      keyExtractor={(rowKey) => rowKey}
+      renderSectionHeader={({ section: { key: aisle } }) => (
         <Row gap="gapInline" style={styles.aisleHeader}>
           <Icon name={AISLE_ICONS[aisle]} size={20} color="brandText" />
           <Text role="heading" variant="header" style={styles.aisleTitle}>
@@ -72,11 +78,11 @@ export function AisleList({ rows, isEditing, ref }: Props): ReactNode {
           </Text>
         </Row>
       )}
-      renderItem={({ item: row, index, section: { data } }) => (
+      renderItem={({ item: rowKey, index, section: { data } }) => (
         <View
-          style={[styles.cell, index === 0 && styles.first, row === data.at(-1) && styles.last]}
+          style={[styles.cell, index === 0 && styles.first, rowKey === data.at(-1) && styles.last]}
         >
-          <ShoppingRowItem row={row} isEditing={isEditing} />
+          <ShoppingRowItem rowKey={rowKey} isEditing={isEditing} />
         </View>
       )}
       ListHeaderComponent={SyncBanner}
@@ -89,6 +95,17 @@ export function AisleList({ rows, isEditing, ref }: Props): ReactNode {
       contentContainerStyle={[styles.content, { paddingHorizontal: columnInset }]}
     />
   );
+}
+
+// Checking a row changes no key, so it re-renders that row and not the list.
+const MemoizedSectionedRows = memo(SectionedRows, isDeepEqual);
+
+export function AisleList(props: Props): ReactNode {
+  const sections = groupByAisle(useShoppingRows().rows).map(({ aisle, data }) => ({
+    key: aisle,
+    data: data.map((row) => row.key),
+  }));
+  return <MemoizedSectionedRows {...props} sections={sections} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -6,12 +6,14 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
+import { useShoppingRows } from '@/hooks/use-shopping-list';
 
-type Props = { checked: number; total: number };
-
-export function ShoppingProgress({ checked, total }: Props): ReactNode {
+export function ShoppingProgress(): ReactNode {
   const { t } = useTranslation();
   const { columnInset } = useLayout();
+  const { rows, checkedRows } = useShoppingRows();
+  const checked = checkedRows.length;
+  const total = rows.length;
   const padding = { paddingHorizontal: columnInset, paddingVertical: spacing.gapInline };
   return (
     <Column accessible gap="gapInline" style={padding}>

@@ -8,16 +8,16 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
-import { useShoppingEditor } from '@/hooks/use-shopping-list';
+import { useShoppingEditor, useShoppingRow } from '@/hooks/use-shopping-list';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { isDeepEqual } from '@/lib/collections';
 import { formatRow } from '@/lib/shopping/formatting';
 import type { ShoppingRow } from '@/lib/shopping/merging';
 
-type Props = { row: ShoppingRow; isEditing: boolean };
+type ContentProps = { row: ShoppingRow; isEditing: boolean };
 
 /** A row is deleted by a swipe, by its screen reader action, or by its button while editing. */
-function BaseShoppingRowItem({ row, isEditing }: Props): ReactNode {
+function RowContent({ row, isEditing }: ContentProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { toggleRow, deleteRows } = useShoppingEditor();
@@ -82,7 +82,14 @@ function BaseShoppingRowItem({ row, isEditing }: Props): ReactNode {
 }
 
 // Every change merges the items into new row objects, so rows are compared by content.
-export const ShoppingRowItem = memo(BaseShoppingRowItem, isDeepEqual);
+const MemoizedRowContent = memo(RowContent, isDeepEqual);
+
+type Props = { rowKey: string; isEditing: boolean };
+
+export function ShoppingRowItem({ rowKey, isEditing }: Props): ReactNode {
+  const row = useShoppingRow(rowKey);
+  return row && <MemoizedRowContent row={row} isEditing={isEditing} />;
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.cardBackground },

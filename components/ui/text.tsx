@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { fontFamilies, typography, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -29,11 +29,13 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        typography[variant],
+        styles[variant],
         { color: colors[color ?? (isRegular ? 'textDefault' : 'textStrong')] },
-        isCentered && { textAlign: 'center' },
+        isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

@@ -10,7 +10,7 @@ export type ShoppingRow = Pick<ShoppingItem, 'name' | 'pluralName' | 'aisle' | '
   recipeCount: number;
 };
 
-export type AisleSection = { aisle: Aisle; data: ShoppingRow[] };
+type AisleSection = { aisle: Aisle; data: ShoppingRow[] };
 
 // Manual items are in "other". It comes first, so that a new one is visible above the keyboard.
 const AISLE_ORDER: Aisle[] = [
