@@ -12,10 +12,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  // The real sheet calls `onClose` after `close`, which the library's mock omits.
+  class BottomSheet extends libraryMock.default {
+    close() {
+      this.props.onClose();
+    }
+  }
+  return { __esModule: true, ...libraryMock, default: BottomSheet };
+});
 // FlashList renders nothing until it has measured its views. Its own `jestSetup` refers to an
 // export that version 2.0.2 lacks, so only the measurements are replaced here.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -49,7 +49,10 @@ export function Sheet({
   const animatedIndex = useSharedValue(-1);
   const scrimFade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const footerFade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
-  useBackHandler(true, onClose);
+  const sheetRef = useRef<BottomSheet>(null);
+  // The sheet calls `onClose` when its closing animation ends.
+  const dismissSheet = (): void => sheetRef.current?.close();
+  useBackHandler(true, dismissSheet);
   useModalPresence();
 
   const bottomPadding = (footer ? footerHeight : insets.bottom) + spacing.insetCard;
@@ -60,14 +63,15 @@ export function Sheet({
         aria-modal
         accessibilityViewIsModal
         aria-label={title}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={dismissSheet}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View style={[StyleSheet.absoluteFill, scrimFade]}>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+          <Pressable accessible={false} tabIndex={-1} onPress={dismissSheet} style={styles.scrim} />
         </Animated.View>
         <View style={styles.column}>
           <BottomSheet
+            ref={sheetRef}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -86,7 +90,9 @@ export function Sheet({
                 <View style={styles.header}>
                   <ScreenHeader
                     title={title}
-                    left={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+                    left={
+                      <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
+                    }
                     right={headerAction}
                   />
                 </View>
