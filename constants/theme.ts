@@ -88,7 +88,7 @@ const darkDisciplines: typeof lightDisciplines = {
   pilates: { dot: '#C0ABFD', completed: '#8553F4', text: '#C0ABFD', tint: '#2F2B5B' },
   barre: { dot: '#F9A0CE', completed: '#D62A80', text: '#F9A0CE', tint: '#442646' },
   cycling: { dot: '#6CCBFA', completed: '#027AB9', text: '#6CCBFA', tint: '#113450' },
-  strength: { dot: '#A5B0FC', completed: '#4F46E5', text: '#A5B0FC', tint: '#222657' },
+  strength: { dot: '#6F7CF7', completed: '#4F46E5', text: '#A5B0FC', tint: '#222657' },
   functional: { dot: '#FBBF4D', completed: '#B65E05', text: '#FBBF4D', tint: '#403126' },
   dance: { dot: '#EDA0FA', completed: '#C026D3', text: '#EDA0FA', tint: '#3B1F53' },
   stretching: { dot: '#AEE053', completed: '#50820B', text: '#AEE053', tint: '#273A28' },

@@ -1,11 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import { useState, type ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { WeekContainer } from '@/components/ui/week-container';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useFormatter, useWeekStartsOn } from '@/hooks/use-formatter';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -26,7 +26,7 @@ export function PreviewDatePicker({ label, value, onChange }: PickerProps): Reac
   const previousMonth = toDateKey(addMonths(toLocalDate(monthStart), -1));
   const nextMonth = toDateKey(addMonths(toLocalDate(monthStart), 1));
   return (
-    <Card role="group" aria-label={label} style={styles.calendar}>
+    <WeekContainer role="group" aria-label={label}>
       <Row justify="space-between">
         <IconButton
           icon="chevron-back"
@@ -72,12 +72,11 @@ export function PreviewDatePicker({ label, value, onChange }: PickerProps): Reac
           })}
         </Row>
       ))}
-    </Card>
+    </WeekContainer>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  calendar: { padding: spacing.gapTight },
   weekday: { flex: 1, paddingVertical: spacing.gapTight },
   day: {
     flex: 1,

@@ -81,6 +81,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
               key={offer.term}
               offer={offer}
               savingPercent={getSavingPercent(offer, offers)}
+              isTrialAvailable={offers.some(({ trial }) => trial !== null)}
               isCurrent={offer.term === currentTerm}
               isSelected={offer === selectedOffer}
               disabled={checkout.activeAction !== null}

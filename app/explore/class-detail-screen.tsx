@@ -11,6 +11,7 @@ import { PlayButtons } from '@/components/explore/play-buttons';
 import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/card';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { DetailTitle } from '@/components/ui/detail-title';
 import { InlineLoadError } from '@/components/ui/inline-load-error';
 import { PendingDetail } from '@/components/ui/pending-detail';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
@@ -63,9 +64,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactN
       coverFallback={disciplineArtwork[classItem.disciplineId]}
       footer={<PlayButtons classItem={classItem} sessionId={sessionId} />}
     >
-      <Text role="heading" variant="headline">
-        {classItem.title}
-      </Text>
+      <DetailTitle title={classItem.title} />
       <ClassTags classItem={classItem} />
       {renderDescription()}
       <ClassActions classItem={classItem} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClassCarousel } from '@/components/explore/class-carousel';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { DetailTitle } from '@/components/ui/detail-title';
 import { Icon } from '@/components/ui/icon';
 import { PendingDetail } from '@/components/ui/pending-detail';
 import { Row } from '@/components/ui/stack';
@@ -54,9 +55,7 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactNode {
   return (
     <CoverScreen title={displayName} cover={photoUrl} coverHeight={PORTRAIT_HEIGHT}>
       <Row wrap justify="space-between" gap="gapInline">
-        <Text role="heading" variant="headline">
-          {displayName}
-        </Text>
+        <DetailTitle title={displayName} />
         <Row gap="gapTight">
           <Icon name="ribbon" size={16} color="brandText" />
           <Text variant="bodySmall" color="textSubtle">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ArticleBody } from '@/components/nutrition/article-body';
 import { ArticleByline } from '@/components/nutrition/article-list';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { DetailTitle } from '@/components/ui/detail-title';
 import { PendingDetail } from '@/components/ui/pending-detail';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -31,9 +32,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
         <Text variant="overline" color="brandText">
           {article.topic}
         </Text>
-        <Text role="heading" variant="headline">
-          {article.title}
-        </Text>
+        <DetailTitle title={article.title} />
         <ArticleByline article={article} />
       </Column>
       <ArticleBody markdown={article.body} />

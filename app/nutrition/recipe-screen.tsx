@@ -8,6 +8,7 @@ import { AddRecipeButton } from '@/components/shopping/add-recipe-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { DetailTitle } from '@/components/ui/detail-title';
 import { IconTile } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { PendingDetail } from '@/components/ui/pending-detail';
@@ -29,9 +30,7 @@ function FullRecipe({ recipe }: { recipe: Recipe }): ReactNode {
       cover={isOnline ? recipe.coverUrl : recipe.thumbnailUrl}
       footer={<AddRecipeButton recipe={recipe} servings={servings} />}
     >
-      <Text role="heading" variant="headline">
-        {recipe.title}
-      </Text>
+      <DetailTitle title={recipe.title} />
       <RecipeFacts recipe={recipe} />
       <ServingsStepper
         label={t('nutrition.recipe.servings')}
@@ -58,9 +57,7 @@ function LockedRecipe({ recipe }: { recipe: RecipePreview }): ReactNode {
       cover={recipe.coverUrl}
       footer={<Button label={t('nutrition.join')} onPress={() => navigation.navigate('Paywall')} />}
     >
-      <Text role="heading" variant="headline">
-        {recipe.title}
-      </Text>
+      <DetailTitle title={recipe.title} />
       <Card isPanel>
         <ListRow
           title={t('nutrition.recipe.lockedTitle')}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AddProgramButton } from '@/components/programs/add-program-button';
 import { ProgramWeeks } from '@/components/programs/program-weeks';
 import { CoverScreen } from '@/components/ui/cover-screen';
+import { DetailTitle } from '@/components/ui/detail-title';
 import { InlineLoadError } from '@/components/ui/inline-load-error';
 import { PendingDetail } from '@/components/ui/pending-detail';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
@@ -43,9 +44,7 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
       coverFallback={disciplineArtwork[disciplineId]}
       footer={query.data && <AddProgramButton program={query.data} />}
     >
-      <Text role="heading" variant="headline">
-        {title}
-      </Text>
+      <DetailTitle title={title} />
       <Row wrap gap="gapTight">
         <Tag discipline={disciplineId} label={t(`classes.disciplines.${disciplineId}`)} />
         <Tag label={t(`classes.places.${place}`)} />

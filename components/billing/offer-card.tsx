@@ -19,13 +19,21 @@ const CARD_MIN_HEIGHT = 70;
 type Props = {
   offer: Offer;
   savingPercent: number;
+  /** True if any of the listed offers has a trial. */
+  isTrialAvailable: boolean;
   isCurrent: boolean;
   isSelected: boolean;
   disabled: boolean;
   onPress: () => void;
 };
 
-export function OfferCard({ offer, savingPercent, isCurrent, ...props }: Props): ReactNode {
+export function OfferCard({
+  offer,
+  savingPercent,
+  isTrialAvailable,
+  isCurrent,
+  ...props
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const { term, trial, formattedPrice, currencyCode } = offer;
@@ -53,7 +61,8 @@ export function OfferCard({ offer, savingPercent, isCurrent, ...props }: Props):
         </Row>
         <Row gap="gapInline" align="flex-start">
           <Text variant="bodySmall" color="textSubtle" style={styles.details}>
-            {details.join(isNarrow ? '\n' : ' · ') || t('billing.noTrial')}
+            {details.join(isNarrow ? '\n' : ' · ') ||
+              t(isTrialAvailable ? 'billing.noTrial' : 'billing.mostFlexible')}
           </Text>
           <Text variant="bodySmall" color="textSubtle" style={styles.period}>
             {t(`billing.periods.${term}`)}

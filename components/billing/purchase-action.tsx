@@ -21,6 +21,7 @@ export function PurchaseAction({ offer, currentTerm, checkout }: Props): ReactNo
     period: t(`billing.periods.${term}`),
     trial: trial && t(`billing.freeTrial.${trial.unit}`, { count: trial.count }),
   };
+  // A pending purchase leaves the button enabled, because the App Store reports no declined request.
   const isAlreadyPaid = kind === 'current' || checkout.notice === 'unverified';
   return (
     <>

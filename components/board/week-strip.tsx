@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 
 import { WeekdayLabels, WeekRow, type CalendarProps } from '@/components/plan/week-row';
-import { Column } from '@/components/ui/stack';
+import { WeekContainer } from '@/components/ui/week-container';
 import { useWeekStartsOn } from '@/hooks/use-formatter';
 import { usePlanSessions } from '@/hooks/use-plan';
 import { useToday } from '@/hooks/use-today';
@@ -13,9 +13,9 @@ export function WeekStrip(props: Pick<CalendarProps, 'selectedDate' | 'onSelect'
   const sessions = usePlanSessions();
   const dates = listDates(getWeekStart(today, useWeekStartsOn()), daysInWeek);
   return (
-    <Column gap="gapLine">
+    <WeekContainer gap="gapLine">
       <WeekdayLabels highlightedWeekday={getWeekday(today)} />
       <WeekRow dates={dates} sessions={sessions} today={today} {...props} />
-    </Column>
+    </WeekContainer>
   );
 }

@@ -27,7 +27,7 @@ export function ClassCarousel({ title, ...query }: DetailRoutes['ClassList']): R
   return (
     <View>
       <SectionHeader title={title} action={{ label: t('common.seeAll'), onPress: openList }} />
-      <HorizontalScroll>
+      <HorizontalScroll inset="columnInset">
         {classes?.slice(0, CAROUSEL_CLASS_COUNT).map((classItem) => (
           <ClassTile
             key={classItem.id}

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { WeekContainer } from '@/components/ui/week-container';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useWeekFormatter } from '@/hooks/use-menus';
@@ -82,17 +83,19 @@ export function WeekSelector({ weeks, selectedDate, onSelect }: Props): ReactNod
         </Text>
         {renderArrow('next', nextWeek)}
       </Row>
-      <Row role="tablist">
-        {listDates(weekStart, daysInWeek).map((date) => (
-          <DayTab
-            key={date}
-            date={date}
-            isSelected={date === selectedDate}
-            isToday={date === today}
-            onPress={() => onSelect(date)}
-          />
-        ))}
-      </Row>
+      <WeekContainer>
+        <Row role="tablist">
+          {listDates(weekStart, daysInWeek).map((date) => (
+            <DayTab
+              key={date}
+              date={date}
+              isSelected={date === selectedDate}
+              isToday={date === today}
+              onPress={() => onSelect(date)}
+            />
+          ))}
+        </Row>
+      </WeekContainer>
     </Column>
   );
 }

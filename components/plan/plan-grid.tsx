@@ -6,6 +6,7 @@ import { DisciplineDot } from '@/components/classes/discipline-dot';
 import { WeekdayLabels, WeekRow, type CalendarProps } from '@/components/plan/week-row';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { WeekContainer } from '@/components/ui/week-container';
 import { spacing } from '@/constants/theme';
 import { useWeekStartsOn } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
@@ -38,12 +39,13 @@ function Legend({ sessions }: Pick<CalendarProps, 'sessions'>): ReactNode {
 export function PlanGrid({ plan, ...calendar }: CalendarProps & { plan: Plan }): ReactNode {
   const { t } = useTranslation();
   const hasWeekLabels = !useLayout().isNarrow;
+  const labelWidth = hasWeekLabels ? spacing.insetTablet : 0;
   const lastDate = getLastPlanDate(plan);
   const weeks = listCalendarWeeks(plan.startDate, lastDate, useWeekStartsOn());
   const currentWeekIndex = getPlanWeekIndex(plan, calendar.today);
   return (
-    <View>
-      <View style={[styles.weekdays, hasWeekLabels && styles.indented]}>
+    <WeekContainer labelWidth={labelWidth}>
+      <View style={[styles.weekdays, { paddingLeft: labelWidth }]}>
         <WeekdayLabels />
       </View>
       {weeks.map((dates, weekIndex) => (
@@ -55,7 +57,7 @@ export function PlanGrid({ plan, ...calendar }: CalendarProps & { plan: Plan }):
               variant="labelSmall"
               color={weekIndex === currentWeekIndex ? 'brandText' : 'textSubtle'}
               allowFontScaling={false}
-              style={styles.weekLabel}
+              style={{ width: labelWidth }}
             >
               {weekIndex <= getPlanWeekIndex(plan, lastDate) &&
                 t('plan.weekAbbreviation', { number: weekIndex + 1 })}
@@ -67,14 +69,12 @@ export function PlanGrid({ plan, ...calendar }: CalendarProps & { plan: Plan }):
         </Row>
       ))}
       <Legend sessions={calendar.sessions} />
-    </View>
+    </WeekContainer>
   );
 }
 
 const styles = StyleSheet.create({
   weekdays: { paddingBottom: spacing.gapTight },
-  indented: { paddingLeft: spacing.insetTablet },
-  weekLabel: { width: spacing.insetTablet },
   legend: { columnGap: spacing.gapInline, paddingTop: spacing.gapTight },
   struckThrough: { textDecorationLine: 'line-through' },
 });

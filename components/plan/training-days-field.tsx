@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Row } from '@/components/ui/stack';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { WeekContainer } from '@/components/ui/week-container';
 import { radii, spacing } from '@/constants/theme';
 import { useFormatter, useWeekStartsOn } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
@@ -14,12 +15,41 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { toggleItem } from '@/lib/collections';
 import { listWeekdays } from '@/lib/dates/date-key';
 
+type DayProps = { weekday: number; isSelected: boolean; onPress: () => void };
+
+function WeekdayCheckbox({ weekday, isSelected, onPress }: DayProps): ReactNode {
+  const styles = useStyles();
+  const { formatWeekday } = useFormatter();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={formatWeekday(weekday, 'weekday')}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.day, isSelected && styles.selected]}>
+        <Text
+          variant="bodySmallStrong"
+          color={isSelected ? 'textOnBrand' : 'textDefault'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {formatWeekday(weekday, 'weekdayShort')}
+        </Text>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={18}
+          color={isSelected ? 'textOnBrand' : 'textSubtle'}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
 type Props = { value: number[]; onChange: (value: number[]) => void; detail?: string };
 
 export function TrainingDaysField({ value, onChange, detail }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatWeekday } = useFormatter();
   const { isNarrow } = useLayout();
   const weekdays = listWeekdays(useWeekStartsOn());
   const summary = [t('plan.daysPerWeek', { count: value.length }), !isNarrow && detail]
@@ -31,42 +61,25 @@ export function TrainingDaysField({ value, onChange, detail }: Props): ReactNode
         title={t('plan.trainingDays')}
         detail={value.length > 0 ? summary : undefined}
       />
-      <Row gap="gapTight">
-        {weekdays.map((weekday) => {
-          const isSelected = value.includes(weekday);
-          return (
-            <Touchable
+      <WeekContainer>
+        <Row>
+          {weekdays.map((weekday) => (
+            <WeekdayCheckbox
               key={weekday}
-              role="checkbox"
-              aria-checked={isSelected}
-              aria-label={formatWeekday(weekday, 'weekday')}
-              hitSlop={spacing.gapLine}
+              weekday={weekday}
+              isSelected={value.includes(weekday)}
               onPress={() => onChange(toggleItem(value, weekday).sort())}
-              style={[styles.day, isSelected && styles.selected]}
-            >
-              <Text
-                variant="bodySmallStrong"
-                color={isSelected ? 'textOnBrand' : 'textDefault'}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {formatWeekday(weekday, 'weekdayShort')}
-              </Text>
-              <Icon
-                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                size={18}
-                color={isSelected ? 'textOnBrand' : 'textSubtle'}
-              />
-            </Touchable>
-          );
-        })}
-      </Row>
+            />
+          ))}
+        </Row>
+      </WeekContainer>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  target: { flex: 1, paddingHorizontal: spacing.gapLine },
   day: {
-    flex: 1,
     alignItems: 'center',
     gap: spacing.gapTight,
     paddingVertical: spacing.gapStack,

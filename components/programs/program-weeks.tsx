@@ -50,7 +50,7 @@ export function ProgramWeeks({ program }: { program: ProgramDetail }): ReactNode
       {options.length <= MAX_SEGMENT_COUNT ? (
         <SegmentedControl options={options} value={selectedWeek} onChange={setSelectedWeek} />
       ) : (
-        <HorizontalScroll gap="gapInline">
+        <HorizontalScroll gap="gapInline" inset="columnInset">
           {options.map(({ value, label }) => (
             <Chip
               key={value}

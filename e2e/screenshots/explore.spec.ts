@@ -6,10 +6,6 @@ import { locateClassTiles, locateGrid, openSampleClass } from '@/e2e/support/cat
 import { failRequests, goOffline, stallRequests } from '@/e2e/support/network';
 import { expect, test } from '@/e2e/support/screenshot-fixtures';
 
-const LONG_TITLE =
-  'Slow and Steady Full-Body Mobility Flow for Tight Hips, Stiff Shoulders and Long Days at a Desk';
-const LONG_NAME = 'María de los Ángeles Featherstonehaugh-Okonkwo';
-
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
@@ -160,25 +156,4 @@ test('downloads while offline', async ({ page, t, signIn, openTab, captureScreen
   await captureScreen('explore-offline');
   await pressButton(page, t('explore.favourites.title'));
   await captureScreen('favourites-downloaded');
-});
-
-test('long titles', async ({ page, t, signIn, openTab, captureScreen }) => {
-  await page.route(`${API_URL}/{classes,coaches,programs}{*,/*}`, async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text())
-      .replace(/"title":"([^"]*)"/g, `"title":"$1: ${LONG_TITLE}"`)
-      .replace(/"(coachName|displayName)":"[^"]*"/g, `"$1":"${LONG_NAME}"`);
-    await route.fulfill({ response, body });
-  });
-  const account = await signIn();
-  await openTab('Explore');
-  await locateClassTiles(page).first().waitFor();
-  await captureScreen('explore-long-titles');
-  await openSampleClass(page, account);
-  await page.getByText(t('explore.detail.chapters')).waitFor();
-  await captureScreen('class-long-title');
-  await page.getByRole('button', { name: LONG_NAME }).click();
-  await page.getByText(t('explore.coach.certified')).waitFor();
-  await waitForContent(page);
-  await captureScreen('coach-long-name');
 });

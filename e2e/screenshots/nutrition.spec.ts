@@ -56,8 +56,6 @@ test('menu and shopping list', async ({ page, t, signIn, openTab, captureScreen 
   await page.getByRole('button', { name: t('shopping.createConfirm') }).click();
   for (const index of [3, 1, 0]) await page.getByRole('checkbox').nth(index).click();
   await captureScreen('shopping-list');
-  await (await swipeRowOpen(page, page.getByRole('checkbox').nth(2))).click({ trial: true });
-  await captureScreen('shopping-list-swiped');
   await page.getByRole('button', { name: t('shopping.options') }).click();
   await page.getByRole('button', { name: t('shopping.edit') }).click({ trial: true });
   await captureScreen('shopping-list-options');
@@ -79,6 +77,24 @@ test('menu and shopping list', async ({ page, t, signIn, openTab, captureScreen 
   await page.getByRole('textbox').fill('The big bag of decaf coffee beans from the market stall');
   await page.getByRole('button', { name: t('shopping.add'), exact: true }).click();
   await captureScreen('shopping-list-offline');
+});
+
+test.describe('swiped row', () => {
+  test.use({ allowsClippedText: true });
+
+  test('shopping list', async ({ page, t, signIn, captureScreen }) => {
+    await signIn();
+    for (const name of [
+      t('nutrition.menu.open'),
+      t('shopping.create'),
+      t('shopping.createConfirm'),
+    ]) {
+      await page.getByRole('button', { name }).click();
+    }
+    const deleteButton = await swipeRowOpen(page, page.getByRole('checkbox').nth(2));
+    await deleteButton.click({ trial: true });
+    await captureScreen('shopping-list-swiped');
+  });
 });
 
 test('visitor', async ({ page, t, signIn, captureScreen }) => {

@@ -22,6 +22,9 @@ function getViewport() {
   return test.info().project.name === 'screenshots-light' ? FULL_HD : HD;
 }
 
+// Rows extend beyond the screen, and move with the focus.
+test.use({ allowsClippedText: true });
+
 test('pairing and revocation', async ({ page, t, captureScreen }) => {
   const account = await createAccount();
   await failRequests(page, '/tv/pair');

@@ -1,11 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
 import { test as base, expect } from '@/e2e/support/fixtures';
+import { auditScreen } from '@/e2e/support/screen-audit';
 
 type Fixtures = {
-  /** Saves screenshots/<variant>/<name>.png, and fails on serious accessibility violations. */
-  captureScreen: (name: string, target?: Page) => Promise<void>;
+  /** Saves screenshots/<variant>/<name>.png, and fails on any finding of `auditScreen`. */
+  captureScreen: (name: string) => Promise<void>;
+  /** Set this for content that moves without a scroll view, such as a swiped row. */
+  allowsClippedText: boolean;
 };
 
 function getSafeAreaInsets(width: number) {
@@ -20,31 +20,18 @@ function areVisibleImagesLoaded() {
   });
 }
 
-async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    // This rule concerns keyboard scrolling in a browser, which a phone's scroll view does not need.
-    .disableRules('scrollable-region-focusable')
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 240)}`),
-    );
-}
-
 export const test = base.extend<Fixtures>({
-  captureScreen: async ({ page, context, viewport }, provide, testInfo) => {
+  allowsClippedText: [false, { option: true }],
+  captureScreen: async ({ page, context, viewport, allowsClippedText }, provide, testInfo) => {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: getSafeAreaInsets(viewport!.width),
     });
     const variant = testInfo.project.name.replace('screenshots-', '');
-    await provide(async (name, target = page) => {
-      await target.waitForFunction(areVisibleImagesLoaded);
-      expect.soft(await listSeriousViolations(target), name).toEqual([]);
-      await target.screenshot({
+    await provide(async (name) => {
+      await page.waitForFunction(areVisibleImagesLoaded);
+      expect.soft(await auditScreen(page, { allowsClippedText }), name).toEqual([]);
+      await page.screenshot({
         path: `screenshots/${variant}/${name}.png`,
         style: '[data-testid="dev-panel-trigger"] { display: none; }',
       });

@@ -19,6 +19,7 @@ export const billing = {
     month_other: '{{count}} months free',
   },
   noTrial: 'No free trial',
+  mostFlexible: 'Most flexible',
   monthlyPrice: '{{price}} a month',
   saving: 'Save {{percent}}%',
   current: 'Current',

@@ -21,6 +21,7 @@ export const billing: typeof english = {
     month_other: '{{count}} meses gratis',
   },
   noTrial: 'Sin prueba gratis',
+  mostFlexible: 'La más flexible',
   monthlyPrice: '{{price}} al mes',
   saving: '−{{percent}} %',
   current: 'Actual',
