@@ -173,13 +173,16 @@ export const sizes = {
   chip: 36,
   tag: 24,
   iconTile: 40,
+  rowCover: 58,
   coverHeader: 288,
   miniPlayer: 64,
   dialogMaxWidth: 420,
   sheetMaxWidth: 560,
   contentMaxWidth: 680,
+  secondaryColumnMinWidth: 340,
   narrowScreenMaxWidth: 359,
   wideScreenMinWidth: 740,
+  tallScreenMinHeight: 800,
 };
 
 export const aspectRatios = { cover: 16 / 9, dish: 4 / 3 };

@@ -75,3 +75,17 @@ test('a new schedule reaches the server', async ({ page, signIn, openTab }) => {
 
   await expect.poll(async () => (await account.getSnapshot()).plan.sessions[0].time).toBe('07:00');
 });
+
+test('the selected day’s class stays in view on a small phone', async ({
+  page,
+  signIn,
+  openTab,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn();
+  await openTab('Plan');
+
+  await page.getByRole('radio', { name: 'Planned' }).nth(1).click();
+
+  await expect(page.getByRole('button', { name: 'Options for' })).toBeInViewport({ ratio: 1 });
+});

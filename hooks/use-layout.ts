@@ -10,6 +10,7 @@ type Layout = {
   isNarrow: boolean;
   /** True on tablets, except in a narrow split view. */
   isWide: boolean;
+  isTall: boolean;
   /** The side margin of full-width content, such as grids. */
   screenInset: number;
   /** The side margin that centres a single column of bounded width. */
@@ -26,6 +27,7 @@ export function useLayout(): Layout {
     isLandscape: width > height,
     isNarrow: width / fontScale <= sizes.narrowScreenMaxWidth,
     isWide,
+    isTall: height >= sizes.tallScreenMinHeight,
     screenInset,
     columnInset: Math.max(screenInset, (width - sizes.contentMaxWidth) / 2),
   };

@@ -20,14 +20,13 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { useSession } from '@/lib/auth/session';
 
 const MIN_ARTWORK_HEIGHT = 180;
-const TALL_SCREEN_MIN_HEIGHT = 800;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const { height, isLandscape, isNarrow, isWide, columnInset } = useLayout();
+  const { isLandscape, isNarrow, isWide, isTall, columnInset } = useLayout();
   const wasRevoked = useSession((session) => session.wasRevoked);
   const keyboardScroll = useKeyboardScroll();
   const isSideBySide = isWide && isLandscape;
@@ -44,7 +43,7 @@ export function WelcomeScreen(): ReactNode {
         <View style={styles.artwork}>
           <Artwork
             source={welcomeArtwork}
-            contentPosition={{ top: height < TALL_SCREEN_MIN_HEIGHT ? '30%' : '75%', left: '50%' }}
+            contentPosition={{ top: isTall ? '75%' : '30%', left: '50%' }}
             style={StyleSheet.absoluteFill}
           />
         </View>

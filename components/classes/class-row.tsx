@@ -6,11 +6,9 @@ import { ClassMetadata } from '@/components/classes/class-metadata';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { radii, spacing } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import type { ClassItem } from '@/lib/api/generated';
-
-const COVER_HEIGHT = 58;
 
 type Props = {
   classItem: ClassItem;
@@ -52,6 +50,6 @@ export function ClassRow({
 const styles = StyleSheet.create({
   row: { padding: spacing.gapInline },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.gapStack },
-  cover: { height: COVER_HEIGHT, aspectRatio: 3 / 2, borderRadius: radii.thumbnail },
+  cover: { height: sizes.rowCover, aspectRatio: 3 / 2, borderRadius: radii.thumbnail },
   squareCover: { aspectRatio: 1 },
 });

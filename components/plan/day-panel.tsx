@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ClassRow } from '@/components/classes/class-row';
 import { SessionMenuButton, SessionPlayButton } from '@/components/plan/session-controls';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { sizes, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { SessionWithClass } from '@/hooks/use-plan';
@@ -60,13 +62,20 @@ export function DayPanel({ date, isToday, sessions }: Props): ReactNode {
       ))}
       {sessions.length === 0 && (
         <Card isPanel>
-          <ListRow
-            leading={<IconTile name="leaf-outline" />}
-            title={t('plan.restDay')}
-            subtitle={t('plan.nothingPlanned')}
-          />
+          <View style={styles.restDay}>
+            <ListRow
+              leading={<IconTile name="leaf-outline" />}
+              title={t('plan.restDay')}
+              subtitle={t('plan.nothingPlanned')}
+            />
+          </View>
         </Card>
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // It has the height of a session row, so selecting another date does not resize the panel.
+  restDay: { minHeight: sizes.rowCover + 2 * spacing.gapInline, justifyContent: 'center' },
+});

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/stack';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
-
-const SECONDARY_MIN_WIDTH = 340;
 
 type Props = { primary: ReactNode; secondary: ReactNode };
 
@@ -27,5 +25,5 @@ export function TwoColumns({ primary, secondary }: Props): ReactNode {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', gap: spacing.insetTablet },
   primary: { flex: 3 },
-  secondary: { flex: 2, minWidth: SECONDARY_MIN_WIDTH },
+  secondary: { flex: 2, minWidth: sizes.secondaryColumnMinWidth },
 });
