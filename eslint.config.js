@@ -15,7 +15,7 @@ function restrictImports(files, directories) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['.cache', '.expo', 'dist', 'lib/api/generated', 'server', 'test-results'] },
+  { ignores: ['.cache', '.expo', 'dist', 'lib/api/generated', 'server/.*', 'test-results'] },
   expoConfig,
   {
     // TypeScript reports the same errors without parsing every dependency again.
