@@ -87,3 +87,23 @@ def build_workout_log(class_id, **overrides):
         "completedAt": "2027-01-11T19:00:00Z",
         "secondsWatched": 1700,
     } | overrides
+
+
+def build_shopping_item(item_id, **overrides):
+    """Return a manual item, unless `overrides` has a `mealPlanId`."""
+    return {
+        "id": item_id,
+        "mealPlanId": None,
+        "weekStart": None,
+        "recipeIds": [],
+        "ingredientId": None,
+        "name": item_id,
+        "pluralName": None,
+        "qty": None,
+        "unit": None,
+        "aisle": "other",
+    } | overrides
+
+
+def build_shopping_write(**fields):
+    return {"operationId": str(uuid4())} | fields

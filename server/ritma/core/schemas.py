@@ -1,7 +1,7 @@
 from datetime import UTC, date, datetime
 from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 Item = TypeVar("Item")
@@ -22,7 +22,8 @@ def remove_duplicates(values: list[Item]) -> list[Item]:
     return list(dict.fromkeys(values))
 
 
-CLEAN_TEXT = AfterValidator(clean_text)
+# It must run first, because Pydantic's length constraints refuse a lone surrogate.
+CLEAN_TEXT = BeforeValidator(lambda value: clean_text(value) if isinstance(value, str) else value)
 UNIQUE_ITEMS = AfterValidator(remove_duplicates)
 
 MAX_INTEGER = 2**31 - 1

@@ -9,7 +9,7 @@ from ritma.nutrition.enums import Aisle, Unit
 MAX_SHOPPING_ITEMS = 500
 
 ItemId = Annotated[str, Field(pattern=r"^[A-Za-z0-9:-]{1,64}$")]
-ItemName = Annotated[str, CLEAN_TEXT, Field(min_length=1, max_length=80)]
+ItemName = Annotated[str, Field(min_length=1, max_length=80), CLEAN_TEXT]
 
 
 class ShoppingItemContent(Schema):
