@@ -3,9 +3,11 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from ritma.accounts.deletion import handle_deleted_user_reference
 from ritma.admin.back_office import mount_back_office
 from ritma.api import create_api
 from ritma.core.database import create_api_engine
@@ -37,6 +39,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
+    app.add_exception_handler(IntegrityError, handle_deleted_user_reference)
     mount_images(app, settings.media_directory)
     mount_back_office(app, engine, settings)
     if settings.tv_directory.is_dir():

@@ -1,5 +1,11 @@
+from uuid import UUID, uuid4
+
+import pytest
 from sqlalchemy import delete
 
+from ritma.accounts.dependencies import require_session
+from ritma.accounts.models import DeviceKind
+from ritma.accounts.sessions import Principal
 from ritma.core.tokens import hash_token
 from ritma.models import metadata
 from ritma.rate_limits.models import RateLimitModel
@@ -22,7 +28,7 @@ def test_populated_account_has_a_row_in_every_user_table(database, visitor, clas
     assert [name for name, rows in rows_by_table.items() if not rows] == []
 
 
-def test_deletion_removes_her_rows_and_no_others(database, sign_in, member, class_id):
+def test_deletion_removes_the_accounts_rows_and_no_others(database, sign_in, member, class_id):
     populate_account(member, class_id=class_id)
     expected = dump_all_but_ip_limits(database)
     account = sign_in("hannah@example.com")
@@ -40,3 +46,24 @@ def test_deletion_signs_out_every_device(visitor):
 def test_same_email_starts_a_new_account_after_deletion(sign_in, member):
     member.delete("/account")
     assert sign_in("member@example.com").user_id != member.user_id
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("GET", "/sync"),
+        ("PATCH", "/profile"),
+        ("PUT", "/hydration/2026-01-11"),
+        ("PUT", "/mood/2026-01-11"),
+        ("PUT", "/playback-positions/{class_id}"),
+    ],
+)
+def test_request_authenticated_before_the_deletion_is_unauthorized(
+    client, visitor, class_id, method, path
+):
+    principal = Principal(UUID(visitor.user_id), uuid4(), DeviceKind.MOBILE)
+    client.app.dependency_overrides[require_session] = lambda: principal
+    visitor.delete("/account").raise_for_status()
+    body = {"amountMl": 1, "score": 1, "positionSeconds": 1, "updatedAt": "2026-01-11T08:00:00Z"}
+    response = visitor.send_request(method, path.format(class_id=class_id), json=body)
+    assert response.status_code == 401
