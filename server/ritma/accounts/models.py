@@ -12,7 +12,7 @@ from ritma.core.database import Base, ExpiringModel
 
 MAX_DISPLAY_NAME_LENGTH = 60
 
-# Deleting a user deletes every row that refers to her through this column type.
+# Deleting a user deletes every row that refers to it through this column type.
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
 
 

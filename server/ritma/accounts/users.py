@@ -14,7 +14,7 @@ async def get_or_create_user(database: AsyncSession, *, email: str) -> UserModel
 
 
 async def lock_user(database: AsyncSession, user_id: UUID) -> UserModel:
-    """Return the user, and serialize her other locking requests until the transaction ends."""
+    """Return the user, and block other callers for `user_id` until the transaction ends."""
     user = await database.get(UserModel, user_id, with_for_update={"key_share": True})
     if user is None:
         raise SessionExpiredError

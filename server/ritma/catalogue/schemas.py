@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Annotated, Literal
 
-from pydantic import ConfigDict, Field
+from pydantic import Field
 
 from ritma.catalogue.enums import Discipline, Equipment, Level, Place
 from ritma.core.pagination import PageQuery
@@ -14,9 +14,6 @@ Minutes = Annotated[int, Field(ge=0, le=600)]
 
 class ClassFilters(Schema):
     """Values within a filter are alternatives. Filters combine with AND."""
-
-    # Inside an array, psycopg would send an enum member's name instead of its value.
-    model_config = ConfigDict(use_enum_values=True)
 
     q: SearchQuery = ""
     discipline: list[Discipline] = Field(default_factory=list)

@@ -8,7 +8,7 @@ from ritma.media.images import select_image_url
 from ritma.nutrition.models import ArticleModel
 from ritma.nutrition.schemas import Article, ArticlePage
 
-WORDS_PER_MINUTE = 200.0
+WORDS_PER_MINUTE = 200
 
 
 def select_summaries(base_url: str) -> RowSelect:

@@ -50,6 +50,19 @@ def validate_update(plan: PlanModel, update: PlanUpdate) -> None:
         raise InvalidFieldError("sessions", "Only a workout log can change the done sessions")
 
 
+def replace_sessions(plan: PlanModel, sessions: list[PlannedSession]) -> None:
+    """Reuse the stored rows by id, so that the flush writes only the sessions that changed."""
+    rows_by_id = {row.id: row for row in plan.sessions}
+    rows = []
+    for index, session in enumerate(sessions):
+        row = rows_by_id.get(session.id) or PlannedSessionModel()
+        row.sort_index = index
+        for field, value in session:
+            setattr(row, field, value)
+        rows.append(row)
+    plan.sessions = rows
+
+
 async def apply_plan_update(
     database: AsyncSession, *, user_id: UUID, plan_id: UUID, revision: int, update: PlanUpdate
 ) -> PlanModel:
@@ -66,14 +79,7 @@ async def apply_plan_update(
 
     for field, value in update.model_dump(exclude={"sessions"}).items():
         setattr(plan, field, value)
-    stored_sessions = {session.id: session for session in plan.sessions}
-    sessions = []
-    for index, session in enumerate(update.sessions):
-        row = stored_sessions.get(session.id) or PlannedSessionModel()
-        for field, value in (*session, ("sort_index", index)):
-            setattr(row, field, value)
-        sessions.append(row)
-    plan.sessions = sessions
+    replace_sessions(plan, update.sessions)
     plan.revision += 1
     return plan
 
@@ -81,7 +87,7 @@ async def apply_plan_update(
 async def complete_session(
     database: AsyncSession, *, user_id: UUID, session_id: UUID, class_id: int, local_date: date
 ) -> None:
-    """Set an unfinished session of her current plan to done. The caller holds the user lock."""
+    """Set an unfinished session of the current plan to done. The caller holds the user lock."""
     plan = await load_current_plan(database, user_id)
     if plan is None:
         return

@@ -18,15 +18,15 @@ async def consume_attempt(
     The row stays locked until the transaction ends, and a rollback discards the attempt.
     """
     now = datetime.now(UTC)
-    is_open = RateLimitModel.expires_at > now
+    is_unexpired = RateLimitModel.expires_at > now
     result = await database.execute(
         insert(RateLimitModel)
         .values(key_hash=hash_token(key), attempt_count=1, expires_at=now + window)
         .on_conflict_do_update(
             index_elements=[RateLimitModel.key_hash],
             set_={
-                "attempt_count": case((is_open, RateLimitModel.attempt_count + 1), else_=1),
-                "expires_at": case((is_open, RateLimitModel.expires_at), else_=now + window),
+                "attempt_count": case((is_unexpired, RateLimitModel.attempt_count + 1), else_=1),
+                "expires_at": case((is_unexpired, RateLimitModel.expires_at), else_=now + window),
             },
         )
         .returning(RateLimitModel.attempt_count, RateLimitModel.expires_at)

@@ -44,14 +44,14 @@ def select_spellings(table_name: str) -> Select[list[str]]:
     word = func.split_search_words(func.unaccent(bindparam("query"))).column_valued("query_word")
     known_word = SearchWordModel.word
     is_in_table = SearchWordModel.table_name == table_name
-    occurs = exists().where(is_in_table, func.strpos(known_word, word) > 0)
+    has_match = exists().where(is_in_table, func.strpos(known_word, word) > 0)
     corrections = (
         select(known_word)
         .where(is_in_table, word.bool_op("<%")(known_word))
         .order_by(func.word_similarity(word, known_word).desc())
         .fetch(MAX_CORRECTIONS, with_ties=True)
     )
-    return select(case((occurs, array([word])), else_=func.array(corrections.scalar_subquery())))
+    return select(case((has_match, array([word])), else_=func.array(corrections.scalar_subquery())))
 
 
 async def load_spellings(

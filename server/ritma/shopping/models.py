@@ -13,7 +13,7 @@ from ritma.nutrition.enums import Aisle, Unit
 class ShoppingItemModel(Base):
     """One ingredient of a menu or a recipe in one unit, or one typed entry.
 
-    Content is copied and has no foreign keys, so an editor's change never alters her list.
+    Content is copied and has no foreign keys, so an editor's change never alters a list.
     """
 
     __tablename__ = "shopping_items"

@@ -14,7 +14,7 @@ OPERATION_RETENTION = timedelta(days=30)
 
 
 async def claim_operation(database: AsyncSession, user_id: UUID, operation_id: UUID) -> bool:
-    """Lock her list and record `operation_id`. Return False if it was already applied."""
+    """Lock the user and record `operation_id`. Return False if it was already applied."""
     await lock_user(database, user_id)
     inserted_id = await database.scalar(
         insert(ShoppingOperationModel)
