@@ -5,12 +5,12 @@ import pytest
 from alembic import command
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import create_engine
 from sqlalchemy.orm import Session
 
 from dev.app import create_dev_services
-from dev.database import create_alembic_config, create_database
-from dev.settings import DevSettings, replace_database_name
+from dev.database import create_alembic_config, create_database, drop_database
+from dev.settings import DevSettings
 from ritma.app import create_app
 from ritma.models import metadata
 from tests.factories import ContentFactory
@@ -39,10 +39,7 @@ def engine(settings):
     engine = create_engine(settings.database_url, isolation_level="AUTOCOMMIT")
     yield engine
     engine.dispose()
-    maintenance_url = replace_database_name(settings.database_url, "postgres")
-    maintenance = create_engine(maintenance_url, poolclass=NullPool, isolation_level="AUTOCOMMIT")
-    with maintenance.connect() as connection:
-        connection.execute(text(f"DROP DATABASE {settings.database_name} WITH (FORCE)"))
+    drop_database(settings.database_url)
 
 
 @pytest.fixture
@@ -98,3 +95,14 @@ def member(sign_in):
     account = sign_in("member@example.com")
     account.set_entitlement("active")
     return account
+
+
+@pytest.fixture
+def phone(sign_in):
+    return sign_in("hannah@example.com")
+
+
+@pytest.fixture
+def tablet(sign_in):
+    """A second device of the account that `phone` is signed in to."""
+    return sign_in("hannah@example.com")

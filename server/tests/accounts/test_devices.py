@@ -1,19 +1,8 @@
 from datetime import UTC, datetime
 
-import pytest
 from sqlalchemy import update
 
 from ritma.accounts.models import DeviceModel
-
-
-@pytest.fixture
-def phone(sign_in):
-    return sign_in("hannah@example.com")
-
-
-@pytest.fixture
-def tablet(sign_in):
-    return sign_in("hannah@example.com")
 
 
 def list_devices(account):
@@ -25,9 +14,11 @@ def get_device_id(account):
 
 
 def test_current_device_is_listed_first(phone, tablet):
-    current, other = list_devices(phone)
-    assert (current["isCurrent"], other["isCurrent"]) == (True, False)
-    assert other["id"] == get_device_id(tablet)
+    assert [device["isCurrent"] for device in list_devices(phone)] == [True, False]
+
+
+def test_other_device_of_the_account_is_listed(phone, tablet):
+    assert list_devices(phone)[1]["id"] == get_device_id(tablet)
 
 
 def test_expired_device_is_not_listed(database, phone, tablet):

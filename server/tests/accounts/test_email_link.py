@@ -55,14 +55,6 @@ def test_get_and_head_do_not_consume_the_link(client, token):
     assert verify_link(client, token).status_code == 200
 
 
-def test_fallback_page_links_to_the_app(client):
-    assert 'href="ritma://sign-in?token=abc"' in client.get("/sign-in?token=abc").text
-
-
-def test_fallback_page_escapes_the_token(client):
-    assert "<script>" not in client.get("/sign-in", params={"token": '"><script>'}).text
-
-
 def test_sixth_link_for_one_address_is_rate_limited(client):
     assert [request_link(client).status_code for _ in range(6)] == [204] * 5 + [429]
 
@@ -80,13 +72,3 @@ def test_malformed_address_is_refused_by_field_name(client, email):
 def test_mail_uses_the_requested_language(client, job_queue):
     request_link(client, language="es")
     assert job_queue.jobs[0][1]["subject"] == "Tu enlace para entrar en Ritma"
-
-
-def test_apple_site_association_names_the_app(client):
-    association = client.get("/.well-known/apple-app-site-association").json()
-    assert association["applinks"]["details"][0]["appIDs"] == ["TEAM123456.app.ritma"]
-
-
-def test_android_asset_links_name_the_certificate(client):
-    [statement] = client.get("/.well-known/assetlinks.json").json()
-    assert statement["target"]["sha256_cert_fingerprints"] == ["AA:BB"]

@@ -9,6 +9,7 @@ from ritma.accounts.models import EmailLinkModel
 from ritma.jobs.celery_app import create_celery_app
 from ritma.jobs.cleanup import CLEANUP_TASK
 from ritma.mail.tasks import SEND_MAIL_TASK
+from ritma.transcoding.tasks import TRANSCODE_TASK
 from tests.support import find_free_port
 
 MAIL = {"to": "hannah@example.com", "subject": "Hola", "text": "Text", "html": "<p>HTML</p>"}
@@ -64,3 +65,8 @@ def test_cleanup_task_deletes_only_expired_rows(settings, database, content):
 def test_cleanup_task_is_scheduled(settings):
     schedule = create_celery_app(settings).conf.beat_schedule
     assert CLEANUP_TASK in [entry["task"] for entry in schedule.values()]
+
+
+@pytest.mark.parametrize(("task", "queue"), [(TRANSCODE_TASK, "video"), (SEND_MAIL_TASK, "celery")])
+def test_transcoding_and_mail_use_separate_queues(settings, task, queue):
+    assert create_celery_app(settings).amqp.router.route({}, task)["queue"].name == queue

@@ -1,27 +1,21 @@
 from uuid import uuid4
 
 from ritma.models import metadata
-from tests.factories import build_workout_log, request_plan
+from tests.factories import (
+    build_shopping_item,
+    build_shopping_write,
+    build_workout_log,
+    request_plan,
+)
 from tests.tv.support import WRONG_CODE, approve_code, start_pairing
 
 DATE = "2027-01-11"
 WORKOUT_LOG_ID = str(uuid4())
-SHOPPING_ITEM = {
-    "id": "item-1",
-    "mealPlanId": 1,
-    "weekStart": DATE,
-    "recipeIds": [],
-    "ingredientId": None,
-    "name": "Milk",
-    "pluralName": None,
-    "qty": None,
-    "unit": None,
-    "aisle": "other",
-}
+SHOPPING_ITEM = build_shopping_item("item-1", mealPlanId=1, weekStart=DATE)
 
 
-def send_shopping_write(account, method, path="", **body):
-    body["operationId"] = str(uuid4())
+def send_shopping_write(account, method, path="", **fields):
+    body = build_shopping_write(**fields)
     return account.send_request(method, f"/shopping-items{path}", json=body)
 
 

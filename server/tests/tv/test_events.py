@@ -52,7 +52,7 @@ def test_expiry_is_reported(client, database, pairing):
         assert socket.receive_json() == {"state": "expired"}
 
 
-def test_unknown_secret_is_reported_as_expired_and_closes_the_socket(client):
+def test_socket_closes_after_reporting_an_unknown_secret_as_expired(client):
     with (
         open_socket(client, {"deviceSecret": "unknown"}, expected_state="expired") as socket,
         pytest.raises(WebSocketDisconnect),

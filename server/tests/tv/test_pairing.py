@@ -27,11 +27,11 @@ def test_pairing_is_pending_until_approved(client, pairing):
     assert poll_pairing(client, pairing) == {"state": "pending", "token": None, "userId": None}
 
 
-def test_approved_tv_is_signed_in_to_her_account(visitor):
+def test_approved_tv_is_signed_in_to_the_approving_account(visitor):
     assert pair_tv(visitor).get_snapshot()["profile"]["id"] == visitor.user_id
 
 
-def test_code_is_accepted_as_people_type_it(visitor, pairing):
+def test_code_ignores_case_spaces_and_punctuation(visitor, pairing):
     code = pairing["code"].lower()
     response = approve_code(visitor, f" {code[:3]}-{code[3:]}\n")
     assert response.json() == {"deviceName": "Living room"}
@@ -48,10 +48,15 @@ def test_code_cannot_collect_the_token(client, visitor, pairing):
     assert poll_pairing(client, {"deviceSecret": pairing["code"]})["token"] is None
 
 
-def test_expired_code_is_not_valid_and_the_tv_stays_signed_out(client, database, visitor, pairing):
+def test_expired_code_is_not_valid(database, visitor, pairing):
     age_rows(database, TvPairingModel, timedelta(minutes=10))
     response = approve_code(visitor, pairing["code"])
     assert (response.status_code, response.json()["message"]) == (404, "Code not valid")
+
+
+def test_tv_stays_signed_out_when_its_expired_code_is_entered(client, database, visitor, pairing):
+    age_rows(database, TvPairingModel, timedelta(minutes=10))
+    approve_code(visitor, pairing["code"])
     assert poll_pairing(client, pairing) == {"state": "expired", "token": None, "userId": None}
 
 
@@ -83,7 +88,7 @@ def test_new_code_replaces_the_pending_one_of_the_same_tv(client, visitor, pairi
     assert approve_code(visitor, pairing["code"]).status_code == 404
 
 
-def test_tv_is_listed_among_her_devices(visitor):
+def test_tv_is_listed_among_the_accounts_devices(visitor):
     pair_tv(visitor)
     _, tv_device = visitor.get("/devices").json()["items"]
     assert (tv_device["kind"], tv_device["name"]) == ("tv", "Living room")
