@@ -59,7 +59,7 @@ def test_filters_select_matching_classes(visitor, catalogue, parameters, expecte
         ("core swimming", set()),
     ],
 )
-def test_search_matches_text_as_people_type_it(visitor, catalogue, query, expected):
+def test_search_tolerates_case_accents_punctuation_and_typos(visitor, catalogue, query, expected):
     assert list_titles(visitor, q=query) == expected
 
 
