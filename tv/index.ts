@@ -6,6 +6,7 @@ import type { SessionServices } from '@/lib/auth/session';
 import { plainTokenStorage } from '@/lib/services/plain-token-storage';
 import { registerMediaKeys } from '@/tv/lib/platform';
 import { installPolyfills } from '@/tv/lib/polyfills';
+import '@/tv/reduced-motion.css';
 import { TvApp } from '@/tv/tv-app';
 
 const services: SessionServices = {

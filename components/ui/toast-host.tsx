@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -22,6 +23,8 @@ function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): Re
   );
 }
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 const CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) => isVisible && <ToastCard tone="success" message={text1} />,
   info: ({ text1, isVisible }) => isVisible && <ToastCard tone="info" message={text1} />,
@@ -31,7 +34,14 @@ const CONFIG: ToastConfig = {
 /** Shows toasts below the header, where they cover no navigation control. */
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={top + sizes.headerBar + spacing.gapInline} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={top + sizes.headerBar + spacing.gapInline}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
