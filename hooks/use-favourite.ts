@@ -8,6 +8,10 @@ import { showError } from '@/lib/feedback/toast';
 
 type Favourite = { isFavourite: boolean; toggleFavourite: () => Promise<void> };
 
+export function useIsFavourite({ id }: ClassItem): boolean {
+  return useMemberData((data) => data.favourites.some(({ classId }) => classId === id));
+}
+
 export function useSetFavourite(): (classItem: ClassItem, isFavourite: boolean) => void {
   const queueOperation = useQueueOperation();
   return (classItem, isFavourite) => {
@@ -19,9 +23,7 @@ export function useSetFavourite(): (classItem: ClassItem, isFavourite: boolean) 
 /** Only favourites are kept offline, so removing one also deletes its download, after asking. */
 export function useFavourite(classItem: ClassItem): Favourite {
   const { t } = useTranslation();
-  const isFavourite = useMemberData((data) =>
-    data.favourites.some(({ classId }) => classId === classItem.id),
-  );
+  const isFavourite = useIsFavourite(classItem);
   const setFavourite = useSetFavourite();
   const download = useDownload(classItem.id);
   const { removeDownload } = useDownloadQueue();

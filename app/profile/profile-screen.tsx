@@ -6,7 +6,6 @@ import { MembershipCard } from '@/components/billing/membership-card';
 import { AboutSection } from '@/components/profile/about-section';
 import { LanguageRow } from '@/components/profile/language-row';
 import { ProfileIdentity } from '@/components/profile/profile-identity';
-import { ProfileStats } from '@/components/profile/profile-stats';
 import { ReminderSwitch } from '@/components/reminders/reminder-switch';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
@@ -17,6 +16,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Row } from '@/components/ui/stack';
+import { StatRow } from '@/components/ui/stat-row';
 import { Text } from '@/components/ui/text';
 import { TwoColumns } from '@/components/ui/two-columns';
 import { spacing } from '@/constants/theme';
@@ -24,6 +24,7 @@ import { useMemberData } from '@/hooks/use-account';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDownloadsSizeLabel } from '@/hooks/use-downloads';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useMemberStats } from '@/hooks/use-member-stats';
 import { useSignOut } from '@/hooks/use-sign-out';
 
 export function ProfileScreen(): ReactNode {
@@ -33,13 +34,14 @@ export function ProfileScreen(): ReactNode {
   const email = useMemberData((data) => data.profile.email);
   const favouriteCount = useMemberData((data) => data.favourites.length);
   const reminderTime = useMemberData((data) => (data.plan ?? data.profile).preferredTime);
+  const stats = useMemberStats();
   const downloadsSize = useDownloadsSizeLabel();
   const signOut = useSignOut({ hasDownloads: downloadsSize !== undefined });
 
   const activity = (
     <>
       <ProfileIdentity />
-      <ProfileStats />
+      <StatRow stats={stats} />
       <MembershipCard onPress={() => navigation.navigate('Membership')} />
       <RowGroup>
         <ListRow

@@ -47,7 +47,7 @@ export function CoachesSection(): ReactNode {
               thumbnailUrl ? (
                 <Artwork source={thumbnailUrl} style={styles.photo} />
               ) : (
-                <InitialsAvatar name={name} size={AVATAR_SIZE} />
+                <InitialsAvatar name={name} size={AVATAR_SIZE} variant="label" />
               )
             }
             title={name}

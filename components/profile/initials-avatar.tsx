@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { radii, sizes } from '@/constants/theme';
+import { radii, type TextVariant } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getInitials } from '@/lib/profile/initials';
 
-export function InitialsAvatar({ name, size }: { name: string; size: number }): ReactNode {
+type Props = { name: string; size: number; variant: TextVariant };
+
+export function InitialsAvatar({ name, size, variant }: Props): ReactNode {
   const styles = useStyles();
   const initials = getInitials(name);
   return (
@@ -18,11 +20,7 @@ export function InitialsAvatar({ name, size }: { name: string; size: number }): 
       style={[styles.avatar, { width: size, height: size }]}
     >
       {initials ? (
-        <Text
-          variant={size > sizes.buttonLarge ? 'title' : 'label'}
-          color="textOnBrand"
-          allowFontScaling={false}
-        >
+        <Text variant={variant} color="textOnBrand" allowFontScaling={false}>
           {initials}
         </Text>
       ) : (

@@ -27,7 +27,7 @@ export function ProfileIdentity(): ReactNode {
         onPress={() => setIsEditing(true)}
       >
         <Row gap="insetCard">
-          <InitialsAvatar name={displayName} size={AVATAR_SIZE} />
+          <InitialsAvatar name={displayName} size={AVATAR_SIZE} variant="title" />
           <Column flex>
             <Text variant="title" numberOfLines={2}>
               {title}

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMemberData } from '@/hooks/use-account';
-import { useSetFavourite } from '@/hooks/use-favourite';
+import { useIsFavourite, useSetFavourite } from '@/hooks/use-favourite';
 import type { ClassItem } from '@/lib/api/generated';
 import { TvButton } from '@/tv/components/ui/tv-button';
 
 export function FavouriteButton({ classItem }: { classItem: ClassItem }): ReactNode {
   const { t } = useTranslation();
   const setFavourite = useSetFavourite();
-  const isFavourite = useMemberData((data) =>
-    data.favourites.some(({ classId }) => classId === classItem.id),
-  );
+  const isFavourite = useIsFavourite(classItem);
   return (
     <TvButton
       icon={isFavourite ? 'heart' : 'heart-outline'}
