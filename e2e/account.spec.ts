@@ -16,7 +16,7 @@ async function getSyncStatus({ api }: TestAccount) {
 }
 
 for (const provider of ['Apple', 'Google']) {
-  test(`she signs in with ${provider} after cancelling once`, async ({ page, openTab }) => {
+  test(`the user signs in with ${provider} after cancelling once`, async ({ page, openTab }) => {
     await page.goto('/');
     await page.getByRole('checkbox', { name: 'I understand' }).click();
     await page.getByRole('button', { name: `Continue with ${provider}` }).click();
@@ -58,7 +58,7 @@ test('a removed device returns to Welcome', async ({ page, signIn, openTab, open
   await expect(secondDevice.getByText('You’ve been signed out.')).toBeVisible();
 });
 
-test('signing out revokes the token and erases her data', async ({ page, signIn, openTab }) => {
+test('signing out revokes the token and erases member data', async ({ page, signIn, openTab }) => {
   const account = await signIn();
   await openTab('Profile');
   await page.getByRole('button', { name: 'Sign out' }).click();
@@ -97,7 +97,12 @@ test('deletion removes the account from the server and the device', async ({
   expect(await newAccount.getSnapshot()).toMatchObject({ plan: null, workoutLogs: [] });
 });
 
-test('reloading her data ends a crash loop', async ({ page, signIn, openTab, consoleErrors }) => {
+test('reloading member data ends a crash loop', async ({
+  page,
+  signIn,
+  openTab,
+  consoleErrors,
+}) => {
   const { session } = await signIn();
   await openTab('Profile');
   await corruptStoredData(page, session.userId);

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/e2e/support/addresses';
 import { expect, test } from '@/e2e/support/fixtures';
+import { listAxeViolations } from '@/e2e/support/screen-audit';
 import { readVideoSeconds } from '@/e2e/support/video';
 
 const TRANSCODE_TIMEOUT_MS = 60_000;
@@ -98,7 +99,7 @@ test('an editor adds, reorders and removes a program’s sessions on one form', 
   await expect(page.getByRole('combobox', { name: 'Class' })).toHaveText([/45 min/, /30 min/]);
 });
 
-test('an editor who is signed out while typing keeps her text', async ({ page, context }) => {
+test('an editor who is signed out while typing keeps the text', async ({ page, context }) => {
   const title = await startWorkoutForm(page, 'programs');
   await context.clearCookies();
   await page.getByRole('button', { name: 'Save' }).click();
@@ -107,4 +108,22 @@ test('an editor who is signed out while typing keeps her text', async ({ page, c
   await signInAsEditor(await context.newPage());
   await saveForm(page);
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
+});
+
+test('an open lookup has no serious accessibility violations', async ({ page }) => {
+  await startWorkoutForm(page, 'programs');
+
+  await page.getByRole('button', { name: 'Add a session' }).click();
+  await page.getByRole('option', { name: / min/ }).first().waitFor();
+
+  expect(await listAxeViolations(page)).toEqual([]);
+});
+
+test('a lookup without a connection shows an error', async ({ page, context }) => {
+  await startWorkoutForm(page, 'programs');
+  await context.setOffline(true);
+
+  await page.getByRole('button', { name: 'Add a session' }).click();
+
+  await expect(page.getByText(/connection/).first()).toBeVisible();
 });

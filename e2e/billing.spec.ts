@@ -70,7 +70,7 @@ test('restoring unlocks only what the store account owns', async ({ page, t, sig
   expect((await account.getSnapshot()).entitlement.status).toBe('active');
 });
 
-test('a member changes her term', async ({ page, signIn, openTab }) => {
+test('a member changes the term', async ({ page, signIn, openTab }) => {
   const account = await signIn();
   await openTab('Profile');
   await page.getByRole('button', { name: 'Quarterly membership' }).click();

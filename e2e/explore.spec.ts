@@ -57,7 +57,7 @@ test('search tolerates a typo', async ({ page, signIn, openTab }) => {
   await expect(locateClassTiles(page).first()).toBeVisible();
 });
 
-test('mounted tiles stay bounded while she scrolls through many pages', async ({
+test('mounted tiles stay bounded while the user scrolls through many pages', async ({
   page,
   signIn,
   openTab,
@@ -84,7 +84,7 @@ test('mounted tiles stay bounded while she scrolls through many pages', async ({
   });
 });
 
-test('going back from a class keeps her position in the grid', async ({
+test('going back from a class keeps the position in the grid', async ({
   page,
   signIn,
   openTab,

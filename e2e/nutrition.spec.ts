@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { openApp, type TestAccount } from '@/e2e/support/accounts';
 import { expect, test } from '@/e2e/support/fixtures';
+import { swipeRowOpen } from '@/e2e/support/gestures';
 import { goOffline, goOnline } from '@/e2e/support/network';
-import { swipeRowOpen } from '@/e2e/support/shopping';
 import type { MealPlan, MealPlanPage } from '@/lib/api/generated';
 import { getToday } from '@/lib/dates/date-key';
 import { getMenuWeekStart, listMeals } from '@/lib/nutrition/menu';

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createAccount, openApp } from '@/e2e/support/accounts';
 import { locateClassTiles } from '@/e2e/support/catalogue';
 import { expect, test } from '@/e2e/support/fixtures';
+import { dispatchTouchDrag } from '@/e2e/support/gestures';
 import {
   expectPlaybackToAdvance,
   readVideoSeconds,
@@ -14,17 +15,6 @@ import {
 async function playTodaysClass(page: Page) {
   await page.getByRole('button', { name: /^Play / }).click();
   await expectPlaybackToAdvance(page);
-}
-
-async function dispatchTouchDrag(page: Page, from: [number, number], to: [number, number]) {
-  const session = await page.context().newCDPSession(page);
-  for (const fraction of [0, 0.1, 0.25, 0.5, 0.75, 1]) {
-    const x = from[0] + (to[0] - from[0]) * fraction;
-    const y = from[1] + (to[1] - from[1]) * fraction;
-    const type = fraction === 0 ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('acceptance check 7: a minimized class keeps playing on Nutrition', async ({

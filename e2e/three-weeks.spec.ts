@@ -39,14 +39,14 @@ test('a member’s plan stays consistent over three irregular weeks', async ({
     await expect(page.getByText('You’re done for today.')).toBeVisible();
   }
 
-  await test.step('she trains on the first day', () => finishSession(0));
+  await test.step('the user trains on the first day', () => finishSession(0));
 
-  await test.step('she misses two training days and continues with the next class', async () => {
+  await test.step('the user misses two training days and continues with the next class', async () => {
     await restartAppAt(toLocalDate(getDate(5)));
     await finishSession(1);
   });
 
-  await test.step('she flies to Auckland, where it is a day later, and trains offline', async () => {
+  await test.step('the user flies to Auckland, where it is a day later, and trains offline', async () => {
     await goOffline(page);
     await restartAppAt(new Date(`${getDate(8)}T13:00:00Z`), 'Pacific/Auckland');
     await pressButtons('Options for', 'You trained without the video', 'Mark as done');
@@ -56,7 +56,7 @@ test('a member’s plan stays consistent over three irregular weeks', async ({
       .toBe(getDate(9));
   });
 
-  await test.step('at home, she swaps a class and adds a program', async () => {
+  await test.step('at home, the user swaps a class and adds a program', async () => {
     await restartAppAt(toLocalDate(getDate(14)));
     await pressButtons('Options for', 'Swap class');
     await locateClassTiles(page).first().click();
@@ -65,7 +65,7 @@ test('a member’s plan stays consistent over three irregular weeks', async ({
     await pressButtons('Add program', 'Strong at the Gym', 'Add to my plan', 'Add 12 classes');
   });
 
-  await test.step('she shops for two', async () => {
+  await test.step('the user shops for two', async () => {
     await openTab('Board');
     await pressButtons('See menu', 'Create shopping list', 'More people', 'Create my list');
     await expect
@@ -73,7 +73,7 @@ test('a member’s plan stays consistent over three irregular weeks', async ({
       .toBeGreaterThan(0);
   });
 
-  await test.step('her subscription lapses and she subscribes again', async () => {
+  await test.step('the subscription lapses and the user subscribes again', async () => {
     await createAccount({ email: account.email, entitlementStatus: 'expired' });
     await restartAppAt(toLocalDate(getDate(21)));
     await pressButtons('Play ', 'Subscribe for', 'Play ');

@@ -6,15 +6,15 @@ import {
   getFocusedControl,
   getPairingCode,
   getTodaysClass,
-  getVideoPosition,
   openConnectTv,
   openTv,
   pressKeys,
   readPairingCode,
-  skipToEnd,
+  skipToEndByRemote,
   submitCode,
   waitForPlayback,
 } from '@/e2e/support/tv';
+import { readVideoSeconds } from '@/e2e/support/video';
 
 test('acceptance check 11: an expired code is refused and the TV stays signed out', async ({
   page: phone,
@@ -65,15 +65,15 @@ test('a class started on the phone is resumed and finished on a paired TV', asyn
   );
   await phone.getByRole('button', { name: 'Pause' }).click();
   await positionSaved;
-  const phonePosition = await getVideoPosition(phone);
+  const phonePosition = await readVideoSeconds(phone);
   expect(phonePosition).toBeGreaterThan(100);
   await phone.getByRole('button', { name: 'Minimise player' }).click();
   await phone.getByRole('button', { name: 'Close player' }).click();
 
   await pressKeys(tv, 'Enter');
   await waitForPlayback(tv);
-  expect(Math.abs((await getVideoPosition(tv)) - phonePosition)).toBeLessThan(10);
-  await skipToEnd(tv);
+  expect(Math.abs((await readVideoSeconds(tv)) - phonePosition)).toBeLessThan(10);
+  await skipToEndByRemote(tv);
   await expect(tv.getByText(`${title} is done.`)).toBeVisible();
   await pressKeys(tv, 'Enter');
   await expect(tv.getByText('You’re done for today.')).toBeVisible();

@@ -2,12 +2,12 @@ import { expect, test } from '@/e2e/support/fixtures';
 import {
   getFocusedControl,
   getPairingCode,
-  getVideoPosition,
   openPairedTv,
   pressKeyCode,
   pressKeys,
   waitForPlayback,
 } from '@/e2e/support/tv';
+import { readVideoSeconds } from '@/e2e/support/video';
 
 const KEY_CODES = { tizenBack: 10009, webOsBack: 461, play: 415, pause: 19, fastForward: 417 };
 const GRID_COLUMN_COUNT = 3;
@@ -48,9 +48,9 @@ test('the media keys control a class', async ({ page: tv }) => {
 
   await pressKeyCode(tv, KEY_CODES.pause);
   await expect(tv.locator('video')).toHaveJSProperty('paused', true);
-  const pausedPosition = await getVideoPosition(tv);
+  const pausedPosition = await readVideoSeconds(tv);
   await pressKeyCode(tv, KEY_CODES.fastForward);
-  expect(await getVideoPosition(tv)).toBeGreaterThan(pausedPosition + 10);
+  expect(await readVideoSeconds(tv)).toBeGreaterThan(pausedPosition + 10);
   await pressKeyCode(tv, KEY_CODES.play);
   await waitForPlayback(tv);
 
@@ -58,7 +58,7 @@ test('the media keys control a class', async ({ page: tv }) => {
   await expect(tv.getByRole('heading', { name: 'Continue watching' })).toBeVisible();
 });
 
-test('a locked class starts as soon as she subscribes', async ({ page: tv }) => {
+test('a locked class starts as soon as the user subscribes', async ({ page: tv }) => {
   const { api } = await openPairedTv(tv, { entitlementStatus: 'none' });
   await pressKeys(tv, 'Enter');
   await expect(tv.getByRole('heading', { name: 'Join Ritma to play this class' })).toBeVisible();
@@ -80,7 +80,7 @@ test('Explore recovers from a lost connection with the focus on a class', async 
   await expect(getFocusedControl(tv)).toContainText(/\d+ min/);
 });
 
-test('signing out on the TV removes it from her devices', async ({ page: tv }) => {
+test('signing out on the TV removes it from the device list', async ({ page: tv }) => {
   const { api } = await openPairedTv(tv);
   await pressKeys(tv, 'ArrowUp', 'ArrowRight', 'ArrowRight', 'ArrowDown', 'ArrowRight', 'Enter');
   await pressKeys(tv, 'ArrowLeft');

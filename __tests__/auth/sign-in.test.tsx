@@ -73,7 +73,7 @@ it('shows a retry message after a timeout', async () => {
   expect(screen.getByText(/That’s taking too long/)).toBeOnTheScreen();
 });
 
-it('lets her resend the link after 30 seconds', async () => {
+it('lets the user resend the link after 30 seconds', async () => {
   await requestLink();
   await advanceTime(30_000);
   await pressButton('Send it again');
@@ -99,7 +99,7 @@ it('sends a new user to the questionnaire', async () => {
   expect(await screen.findByText('Step 1 of 5')).toBeOnTheScreen();
 });
 
-it('asks for the disclaimer when a new user opens her link on another device', async () => {
+it('asks for the disclaimer when a new user opens the link on another device', async () => {
   mockProfile({ goal: null, disclaimerAcceptedAt: null });
   Linking.getInitialURL.mockResolvedValue(LINK);
   await renderApp();

@@ -24,7 +24,7 @@ async function renderPaywall({ entitlement = noEntitlement, params = undefined }
 
 beforeEach(() => useFakeStore.setState(useFakeStore.getInitialState()));
 
-it('announces her plan after the questionnaire', async () => {
+it('announces the plan after the questionnaire', async () => {
   await renderPaywall({ params: { isPlanReady: true } });
   expect(screen.getByText('Your 8-week plan is ready')).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ describe('buying the monthly term', () => {
   });
 });
 
-it('does not charge her if she has subscribed on another device', async () => {
+it('does not charge the user if the user has subscribed on another device', async () => {
   await renderPaywall();
   apiMock.onGet('/entitlement').reply(200, buildEntitlement({ store: 'google' }));
   await pressButton('Start my 7 days free');
@@ -69,7 +69,7 @@ it('does not charge her if she has subscribed on another device', async () => {
   expect(listRequestBodies('post', '/billing')).toEqual([]);
 });
 
-it('does not charge her while the server is unreachable', async () => {
+it('does not charge the user while the server is unreachable', async () => {
   await renderPaywall();
   apiMock.onGet('/entitlement').networkError();
   await pressButton('Start my 7 days free');
@@ -109,7 +109,7 @@ it('shows the server’s message when another account owns the restored purchase
   expect(await screen.findByText('It has another owner.')).toBeOnTheScreen();
 });
 
-it('does not sell a member her current term', async () => {
+it('does not sell a member the current term', async () => {
   await renderPaywall({ entitlement: buildEntitlement() });
   expect(screen.getByRole('button', { name: 'Your current membership' })).toBeDisabled();
 });

@@ -36,7 +36,7 @@ it('completes an interrupted purchase at launch', async () => {
   await waitFor(() => expect(getStatus()).toBe('active'));
 });
 
-it('welcomes her when the store approves a pending purchase', async () => {
+it('welcomes the user when the store approves a pending purchase', async () => {
   acceptReceipts();
   await launchApp({ isPaid: false });
   act(approvePendingPurchase);

@@ -112,7 +112,7 @@ describe('purchase', () => {
     );
   });
 
-  it('does not charge again for a term that she owns', async () => {
+  it('does not charge again for a term that the user owns', async () => {
     storeModule.listCurrentTransactions.mockResolvedValue([transaction]);
     expect(await billing.purchase('quarterly')).toEqual({ status: 'verified', entitlement });
     expect(storeModule.requestPurchase).not.toHaveBeenCalled();
@@ -160,7 +160,7 @@ describe('recoverPurchases', () => {
     expect(await billing.recoverPurchases()).toBeNull();
   });
 
-  it('finishes her purchase and leaves another account’s unfinished', async () => {
+  it('finishes this account’s purchase and leaves another account’s unfinished', async () => {
     const otherTransaction = { ...monthlyTransaction, id: '6' };
     storeModule.listUnfinishedTransactions.mockResolvedValue([otherTransaction, transaction]);
     apiMock

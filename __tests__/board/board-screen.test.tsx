@@ -19,7 +19,7 @@ function renderBoard(sessions, overrides = {}) {
   return renderScreen(BoardScreen, { snapshot });
 }
 
-it('leads to the questionnaire when she has no plan', async () => {
+it('leads to the questionnaire when the user has no plan', async () => {
   const { onNavigate } = await renderScreen(BoardScreen);
   await pressButton('Create my plan');
   expect(onNavigate).toHaveBeenCalledWith('Questionnaire', undefined);
@@ -35,7 +35,7 @@ it('names the next class on a rest day', async () => {
   expect(screen.getByText('Take it easy. Your next class is tomorrow.')).toBeOnTheScreen();
 });
 
-it('says when she is done for today', async () => {
+it('says when the user is done for today', async () => {
   await renderBoard([
     buildSession('a', TODAY, { status: 'done' }),
     buildSession('b', '2027-01-13'),

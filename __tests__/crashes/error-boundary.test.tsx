@@ -61,14 +61,14 @@ describe('after a repeated crash', () => {
     await pressButton('Try again');
   });
 
-  it('reloads her data and sends her unsent changes', async () => {
+  it('reloads member data and sends the unsent changes', async () => {
     account.memberStore.setState({ outbox: [nameChange] });
     await pressButton('Reload my data');
     await screen.findByText('0 logs');
     expect(listRequestBodies('patch', '/profile')).toEqual([{ displayName: 'Han' }]);
   });
 
-  it('keeps her unsent changes if the reload fails', async () => {
+  it('keeps the unsent changes if the reload fails', async () => {
     account.memberStore.setState({ outbox: [nameChange] });
     apiMock.onGet().networkError();
     await pressButton('Reload my data');
@@ -76,7 +76,7 @@ describe('after a repeated crash', () => {
     expect(account.memberStore.getState().outbox).toEqual([nameChange]);
   });
 
-  it('lets her sign out', async () => {
+  it('lets the user sign out', async () => {
     await pressButton('Sign out');
     await waitFor(() => expect(useSession.getState().account).toBeNull());
   });

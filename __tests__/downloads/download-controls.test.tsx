@@ -60,7 +60,7 @@ describe('the Download tile', () => {
     expect(storage.transfers).toHaveLength(1);
   });
 
-  it('downloads nothing if she declines to favourite the class', async () => {
+  it('downloads nothing if the user declines to favourite the class', async () => {
     const { storage } = await renderControls({ favourites: [] });
     await pressButton('Download');
     await pressButton('Cancel');

@@ -51,12 +51,12 @@ it('shows the progress of a retried download', async () => {
   expect(screen.getByText('64% · 64 of 100 MB')).toBeOnTheScreen();
 });
 
-it('says that downloads are locked once her membership has ended', async () => {
+it('says that downloads are locked once the membership has ended', async () => {
   await renderWithDownload(buildSnapshot({ entitlement: buildEntitlement({ status: 'expired' }) }));
   expect(screen.getByText(/Your membership has ended/)).toBeOnTheScreen();
 });
 
-it('asks her to go online 8 days after the last entitlement check', async () => {
+it('asks the user to go online 8 days after the last entitlement check', async () => {
   const { account } = await renderWithDownload();
   act(
     () =>

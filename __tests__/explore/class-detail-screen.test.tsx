@@ -36,7 +36,7 @@ async function renderDetail(overrides = {}, options = {}) {
 }
 
 describe('loading', () => {
-  it('shows a class from her data before the server answers', async () => {
+  it('shows a class from member data before the server answers', async () => {
     apiMock.onGet('/classes/1').reply(createPendingPromise);
     await renderDetail();
     expect(screen.getByRole('heading', { name: pilates.title })).toBeOnTheScreen();

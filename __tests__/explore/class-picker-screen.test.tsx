@@ -35,7 +35,7 @@ it('closes after the swap', async () => {
   expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
 });
 
-it('changes nothing until she confirms', async () => {
+it('changes nothing until the user confirms', async () => {
   const { getMemberData } = await renderPicker();
   await userEvent.press(await screen.findByText(yoga.title));
   expect(getMemberData().plan.sessions).toMatchObject([{ classId: pilates.id }]);

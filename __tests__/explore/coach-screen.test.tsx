@@ -32,7 +32,7 @@ it('counts the coach’s classes', async () => {
   expect(await screen.findByText('2')).toBeOnTheScreen();
 });
 
-it('counts the classes that she has done with this coach', async () => {
+it('counts the classes that the user has done with this coach', async () => {
   await renderCoach([
     { coachId: 2, classCount: 9, minutes: 270 },
     { coachId: 1, classCount: 7, minutes: 210 },

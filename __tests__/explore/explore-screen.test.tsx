@@ -216,13 +216,13 @@ describe('offline', () => {
     expect(onNavigate).toHaveBeenCalledWith('ClassDetail', { classId: pilates.id });
   });
 
-  it('filters her downloads', async () => {
+  it('filters the downloads', async () => {
     await renderOfflineWithDownload();
     await pressControl('checkbox', 'Yoga');
     expect(screen.getByText('No classes match')).toBeOnTheScreen();
   });
 
-  it('counts her downloads in the filter sheet', async () => {
+  it('counts the downloads in the filter sheet', async () => {
     await renderOfflineWithDownload();
     await pressButton('Filters');
     expect(screen.getByText('Show 1 class')).toBeOnTheScreen();

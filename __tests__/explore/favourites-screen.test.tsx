@@ -12,7 +12,7 @@ const snapshot = buildSnapshot({
   favourites: [{ classId: yoga.id, createdAt: '2027-01-01T00:00:00Z' }],
 });
 
-it('leads to Explore when she has no favourites', async () => {
+it('leads to Explore when the user has no favourites', async () => {
   const { onNavigate } = await renderScreen(FavouritesScreen);
   await pressButton('Browse classes');
   expect(onNavigate).toHaveBeenCalledWith('Explore', { screen: 'Home', pop: true });

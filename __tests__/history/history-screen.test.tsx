@@ -35,7 +35,7 @@ it('describes the water chart to screen readers', async () => {
   expect(screen.getByRole('img', { name })).toBeOnTheScreen();
 });
 
-it('opens one of her coaches', async () => {
+it('opens a listed coach', async () => {
   const { onNavigate } = await renderHistory();
   await pressButton(/Amara Okafor/);
   expect(onNavigate).toHaveBeenCalledWith('Coach', { coachId: 1 });
@@ -67,7 +67,7 @@ it('keeps recent classes listed when older ones cannot load', async () => {
   expect(screen.getByText('Deep Core Pilates')).toBeOnTheScreen();
 });
 
-it('leads to Explore before her first class', async () => {
+it('leads to Explore before the first class', async () => {
   const { onNavigate } = await renderScreen(HistoryScreen);
   await openClassesTab();
   await pressButton('Find a class');

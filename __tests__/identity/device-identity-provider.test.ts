@@ -25,7 +25,7 @@ describe('Apple', () => {
     expect(signInAsync).toHaveBeenCalledWith(expect.objectContaining({ nonce: 'nonce-1' }));
   });
 
-  it('returns the token, the authorization code and her name', async () => {
+  it('returns the token, the authorization code and the name', async () => {
     const fullName = { givenName: 'Hannah', familyName: null };
     signInAsync.mockResolvedValue({ identityToken: 'id', authorizationCode: 'code', fullName });
     expect(await provider.requestAppleCredential('nonce')).toEqual({
@@ -35,7 +35,7 @@ describe('Apple', () => {
     });
   });
 
-  it('returns null when she cancels', async () => {
+  it('returns null when the user cancels', async () => {
     signInAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }));
     expect(await provider.requestAppleCredential('nonce')).toBeNull();
   });
@@ -59,7 +59,7 @@ describe('Google', () => {
     expect(GoogleSignin.signOut).toHaveBeenCalled();
   });
 
-  it('returns null when she cancels', async () => {
+  it('returns null when the user cancels', async () => {
     GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null });
     expect(await provider.requestGoogleCredential()).toBeNull();
   });

@@ -52,13 +52,13 @@ it('signs in with Google without a nonce', async () => {
   expect(listRequestBodies('post', '/auth/google')[0]).not.toHaveProperty('nonce');
 });
 
-it('opens no provider before she accepts the disclaimer', async () => {
+it('opens no provider before the user accepts the disclaimer', async () => {
   const { identityProvider } = await renderButtons({ isDisclaimerAccepted: false });
   await pressProvider('Google');
   expect(identityProvider.requestGoogleCredential).not.toHaveBeenCalled();
 });
 
-it('shows no error when she cancels', async () => {
+it('shows no error when the user cancels', async () => {
   await renderButtons({ requestGoogleCredential: async () => null });
   await pressProvider('Google');
   await waitFor(() => expect(screen.getByRole('button', { name: /Google/ })).toBeEnabled());
@@ -71,7 +71,7 @@ it('names the provider that failed', async () => {
   expect(await screen.findByText(/Google couldn’t sign you in/)).toBeOnTheScreen();
 });
 
-it('asks her to retry after a timeout', async () => {
+it('asks the user to retry after a timeout', async () => {
   apiMock.onPost('/auth/google').timeout();
   await renderButtons();
   await pressProvider('Google');

@@ -35,7 +35,7 @@ it('skips the weeks that have no menu', async () => {
   expect(screen.getByText('25 to 31 January')).toBeOnTheScreen();
 });
 
-it('creates the list for her household and remembers its size', async () => {
+it('creates the list for the household and remembers its size', async () => {
   mockMealPlans(buildMealPlan([pilaf]));
   const { getMemberData } = await renderScreen(MealPlanScreen);
   await pressButton('Create shopping list');

@@ -46,7 +46,7 @@ describe('a confirmed code', () => {
   });
 });
 
-it('sends nothing if she cancels the confirmation', async () => {
+it('sends nothing if the user cancels the confirmation', async () => {
   await renderScreen(ConnectTvScreen);
   await userEvent.paste(getCodeField(), 'K7M4QX');
   await pressButton('Connect TV');
@@ -61,7 +61,7 @@ it('asks for the rest of a short code', async () => {
   expect(await screen.findByText('Enter all 6 characters')).toBeOnTheScreen();
 });
 
-it('shows "Code not valid" until she edits the code', async () => {
+it('shows "Code not valid" until the user edits the code', async () => {
   apiMock.onPost(APPROVE_PATH).reply(404, INVALID_CODE);
   await submitCode('K7M4QZ');
   expect(await screen.findByText('Code not valid')).toBeOnTheScreen();

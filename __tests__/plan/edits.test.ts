@@ -164,7 +164,7 @@ describe('Add program', () => {
     ]);
   });
 
-  it('can follow her current classes', () => {
+  it('can follow the current classes', () => {
     const plan = applyPlanEdit(
       PLAN,
       { kind: 'addProgram', sessions, start: 'afterCurrentClasses' },

@@ -18,13 +18,13 @@ it('moves a session to a free day without asking', async () => {
   expect(getMemberData().plan.sessions[0]).toEqual(buildSession('a', '2027-01-12'));
 });
 
-it('stacks a session after she confirms', async () => {
+it('stacks a session after the user confirms', async () => {
   const { getMemberData } = await renderScreen(PlanScreen, { snapshot });
   await pressButtons(/Options for/, /^Move/, /Wednesday,? 13 January/, /^Move to/, 'Keep both');
   expect(getMemberData().plan.sessions[1]).toEqual(buildSession('a', '2027-01-13'));
 });
 
-it('keeps the date when she declines stacking', async () => {
+it('keeps the date when the user declines stacking', async () => {
   const { getMemberData } = await renderScreen(PlanScreen, { snapshot });
   await pressButtons(
     /Options for/,
@@ -36,7 +36,7 @@ it('keeps the date when she declines stacking', async () => {
   expect(getMemberData().plan).toEqual(plan);
 });
 
-it('removes a session after she confirms', async () => {
+it('removes a session after the user confirms', async () => {
   const { getMemberData } = await renderScreen(PlanScreen, { snapshot });
   await pressButtons(/Options for/, /^Remove/, 'Remove');
   expect(getMemberData().plan.sessions).toEqual([plan.sessions[1]]);

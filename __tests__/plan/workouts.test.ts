@@ -34,14 +34,14 @@ it('counts a class that runs past midnight for the day on which it began', () =>
   ]);
 });
 
-it('keeps the displayed carry-over when she finishes the carried class', () => {
+it('keeps the displayed carry-over when the user finishes the carried class', () => {
   expect(describeSessions(finishClass(DATA, '2027-01-13T19:00:00'))).toEqual([
     'done 2027-01-13',
     'pending 2027-01-15',
   ]);
 });
 
-it('queues no plan edit after her entitlement has lapsed', () => {
+it('queues no plan edit after the entitlement has lapsed', () => {
   const data = { ...DATA, entitlement: buildEntitlement({ status: 'expired' }) };
   expect(listWorkoutOperations(data, WORKOUT, new Date('2027-01-13T19:00:00'))).toMatchObject([
     { type: 'logWorkout' },

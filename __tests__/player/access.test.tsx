@@ -27,7 +27,7 @@ describe('the 7-day rule', () => {
     expect((await startPlayback()).playing).toBe(true);
   });
 
-  it('asks her to connect, not to buy, after 8 days', async () => {
+  it('asks the user to connect, not to buy, after 8 days', async () => {
     const { onNavigate } = await renderAfterOfflineDays(8);
     await pressButton('Start class');
     expect(screen.getByText('Go online to keep watching')).toBeOnTheScreen();

@@ -149,12 +149,12 @@ describe('mini player', () => {
     expect(getActivePlayer()).toBe(player);
   });
 
-  it('continues when she plays the same class again', async () => {
+  it('continues when the user plays the same class again', async () => {
     await pressButton('Start class');
     expect(getActivePlayer().currentTime).toBe(720);
   });
 
-  it('seeks the same player when she starts the class at a chapter', async () => {
+  it('seeks the same player when the user starts the class at a chapter', async () => {
     await pressButton('Start at 10:00');
     expect(player).toMatchObject({ currentTime: 600, playing: true, isReleased: false });
   });

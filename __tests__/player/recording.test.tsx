@@ -57,7 +57,7 @@ describe('completion', () => {
     expect(getSessionStatuses()).toEqual({ monday: 'pending', friday: 'done' });
   });
 
-  it('logs once when she passes 90% twice and reaches the end', async () => {
+  it('logs once when the user passes 90% twice and reaches the end', async () => {
     const { getMemberData } = await renderWithPosition(1600);
     await startPlayback();
     await playForSeconds(25);
@@ -75,7 +75,7 @@ describe('completion', () => {
     expect(getMemberData().workoutLogs[0].secondsWatched).toBe(160);
   });
 
-  it('shows her progress and next session when the class ends', async () => {
+  it('shows the progress and next session when the class ends', async () => {
     await renderWithPosition(1600);
     await startPlayback();
     await playForSeconds(200);
@@ -83,7 +83,7 @@ describe('completion', () => {
     expect(screen.getByText(/Up next · Fri,? 15 Jan/)).toBeOnTheScreen();
   });
 
-  it('shows the summary of a class that ended in the background once she returns', async () => {
+  it('shows the summary of a class that ended in the background once the user returns', async () => {
     await renderWithPosition(1600);
     const player = await startPlayback();
     await act(async () => focusManager.setFocused(false));
@@ -93,7 +93,7 @@ describe('completion', () => {
     expect(screen.getByText('Lovely work, Hannah')).toBeOnTheScreen();
   });
 
-  it('asks for her mood when she finishes early', async () => {
+  it('asks for the mood when the user finishes early', async () => {
     const { getMemberData } = await renderWithPosition(1600);
     await startPlayback();
     await playForSeconds(20);
@@ -161,7 +161,7 @@ describe('saved position', () => {
     expect(getSavedSeconds()).toBe(0);
   });
 
-  describe('after she plays offline from 05:00 to 22:00', () => {
+  describe('after the user plays offline from 05:00 to 22:00', () => {
     let account;
 
     beforeEach(async () => {
@@ -188,7 +188,7 @@ describe('saved position', () => {
 });
 
 describe('a class that is left in the mini player', () => {
-  it('is logged again when she plays it again after its end', async () => {
+  it('is logged again when the user plays it again after its end', async () => {
     const { getMemberData } = await renderWithPosition(1600);
     await startPlayback();
     await pressButton('Minimise player');

@@ -97,7 +97,7 @@ it('shows the server’s message for a class that was withdrawn', async () => {
   expect(screen.getByText('This class is gone.')).toBeOnTheScreen();
 });
 
-it('points to Downloads when she is offline', async () => {
+it('points to Downloads when the user is offline', async () => {
   onlineManager.setOnline(false);
   apiMock.onGet('/classes/1').networkError();
   const { onNavigate } = await renderLauncher();

@@ -19,7 +19,7 @@ it('shows no billing warning once renewal is off', async () => {
   expect(screen.queryByText(BILLING_WARNING)).not.toBeOnTheScreen();
 });
 
-it('deletes nothing if she does not confirm', async () => {
+it('deletes nothing if the user does not confirm', async () => {
   await renderScreen(DeleteAccountScreen);
   await pressButton('Delete account');
   await pressButton('Keep my account');

@@ -11,7 +11,7 @@ async function submitName(name) {
   await pressButton('Save');
 }
 
-it('totals her minutes across all coaches', async () => {
+it('totals the minutes across all coaches', async () => {
   const coaches = [
     { coachId: 1, classCount: 30, minutes: 900 },
     { coachId: 2, classCount: 12, minutes: 345 },

@@ -35,7 +35,7 @@ describe.each([
 ])('%s', (_name, closeAccount) => {
   beforeEach(() => apiMock.onAny().reply(204));
 
-  it('erases her token and stored data', async () => {
+  it('erases the token and stored data', async () => {
     expect(await listAccountKeys()).toHaveLength(2);
     await closeAccount(account, services);
     expect(await listAccountKeys()).toEqual([]);
@@ -52,7 +52,7 @@ describe.each([
     expect(usePreferences.getState()).toMatchObject({ language: null, remindersEnabled: false });
   });
 
-  it('deletes her downloads even if another step fails', async () => {
+  it('deletes the downloads even if another step fails', async () => {
     services.notifier.cancel.mockRejectedValue(new Error('unavailable'));
     await closeAccount(account, services);
     expect(services.downloadStorage.deleteAccountFiles).toHaveBeenCalledWith('hannah');
@@ -78,7 +78,7 @@ describe('signing out', () => {
     expect(useConfirmation.getState().pending.message).toMatch('1 change hasn’t reached');
   });
 
-  it('keeps her signed in if she declines to lose unsent changes', async () => {
+  it('keeps the user signed in if the user declines to lose unsent changes', async () => {
     account.memberStore.setState({ outbox: [unsentOperation] });
     const signOut = requestSignOut(account, services);
     answerConfirmation(false);
@@ -86,7 +86,7 @@ describe('signing out', () => {
     expect(useSession.getState().account).toBe(account);
   });
 
-  it('discards unsent changes once she confirms', async () => {
+  it('discards unsent changes once the user confirms', async () => {
     account.memberStore.setState({ outbox: [unsentOperation] });
     const signOut = requestSignOut(account, services);
     answerConfirmation(true);
@@ -107,7 +107,7 @@ describe('deleting the account', () => {
     expect(await listAccountKeys()).toHaveLength(2);
   });
 
-  it('erases her data when a retry finds the token already invalid', async () => {
+  it('erases member data when a retry finds the token already invalid', async () => {
     apiMock.onDelete('/account').reply(401);
     expect(await deleteAccountEverywhere(account, services)).toBe('unconfirmed');
     expect(await listAccountKeys()).toEqual([]);

@@ -70,7 +70,7 @@ it('shows the Plan after adding', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Plan', { screen: 'Home', pop: true });
 });
 
-it('says when the program is already in her plan', async () => {
+it('says when the program is already in the plan', async () => {
   await renderProgram();
   await addProgram();
   expect(screen.getByText('This program is already in your plan.')).toBeOnTheScreen();
@@ -82,7 +82,7 @@ it('opens the Paywall for a visitor', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
 });
 
-it('offers the questionnaire when she has no plan', async () => {
+it('offers the questionnaire when the user has no plan', async () => {
   const { onNavigate } = await renderProgram({ plan: null });
   await pressButton('Add to my plan');
   await pressButton('Create my plan');

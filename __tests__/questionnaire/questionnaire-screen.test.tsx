@@ -31,7 +31,7 @@ it('requires at least one discipline', async () => {
   expect(screen.getByText('Pick at least one to continue.')).toBeOnTheScreen();
 });
 
-it('keeps an answer when she goes back', async () => {
+it('keeps an answer when the user goes back', async () => {
   await renderScreen(QuestionnaireScreen);
   await pressControl('radio', /Reduce stress/);
   await pressContinue(1);

@@ -52,7 +52,7 @@ it('rebuilds the reminders when the plan changes', async () => {
   expect(getLastCall()).toMatchObject({ dates: ['2027-01-13'] });
 });
 
-it('cancels the reminders when she turns them off', async () => {
+it('cancels the reminders when the user turns them off', async () => {
   await enableReminders();
   await userEvent.press(screen.getByRole('switch'));
   expect(getLastCall()).toEqual({ method: 'cancel' });

@@ -53,7 +53,7 @@ it.each([
   expect(listNames()).toEqual(['Rice', 'Onion']);
 });
 
-it('refuses an item when the list is full, and keeps her text', async () => {
+it('refuses an item when the list is full, and keeps the text', async () => {
   const { listNames } = await renderList(
     Array.from({ length: MAX_SHOPPING_ITEMS }, (_, index) =>
       buildManualItem(String(index), `Item ${index}`),
@@ -88,7 +88,7 @@ it('clears only the checked rows', async () => {
   expect(listNames()).toEqual(['Onion']);
 });
 
-it('clears the whole list after she confirms', async () => {
+it('clears the whole list after the user confirms', async () => {
   await renderList();
   await chooseOption('Clear the whole list');
   await pressButton('Clear list');

@@ -223,7 +223,7 @@ describe('a 401', () => {
     apiMock.resetHistory();
   });
 
-  it('signs her out', () => {
+  it('signs the user out', () => {
     expect(useSession.getState()).toEqual({ account: null, wasRevoked: true });
   });
 
@@ -235,7 +235,7 @@ describe('a 401', () => {
     ]);
   });
 
-  it('erases the rest of her data from the device', async () => {
+  it('erases the rest of the member data from the device', async () => {
     expect(await AsyncStorage.getItem(STORE_KEY)).not.toContain('hannah@example.com');
   });
 

@@ -53,7 +53,7 @@ it('names the range when the goal is outside it', async () => {
   expect(screen.getByText('Choose between 500 and 5,000 ml.')).toBeOnTheScreen();
 });
 
-it('keeps the note when she changes her mood', async () => {
+it('keeps the note when the user changes the mood', async () => {
   const { getMemberData } = await renderScreen(MoodScreen);
   await pressControl('radio', 'Low');
   await pressButton(/Add a note/);

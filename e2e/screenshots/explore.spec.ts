@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, openApp } from '@/e2e/support/accounts';
-import { API_URL } from '@/e2e/support/addresses';
 import { locateClassTiles, locateGrid, openSampleClass } from '@/e2e/support/catalogue';
 import { failRequests, goOffline, stallRequests } from '@/e2e/support/network';
 import { expect, test } from '@/e2e/support/screenshot-fixtures';

@@ -1,8 +1,8 @@
 import { createAccount, openApp } from '@/e2e/support/accounts';
 import { API_URL } from '@/e2e/support/addresses';
+import { swipeRowOpen } from '@/e2e/support/gestures';
 import { failRequests, goOffline, stallRequests } from '@/e2e/support/network';
 import { test } from '@/e2e/support/screenshot-fixtures';
-import { swipeRowOpen } from '@/e2e/support/shopping';
 
 const CONTENT_PATHS = ['/recipes', '/meal-plans', '/articles'];
 const RECIPE_TITLE = 'Salmon and Asparagus Traybake';

@@ -12,7 +12,7 @@ import {
   pressKeys,
   revokeTv,
   savePosition,
-  skipToEnd,
+  skipToEndByRemote,
   waitForPlayback,
 } from '@/e2e/support/tv';
 import { addDaysToKey, getToday } from '@/lib/dates/date-key';
@@ -88,7 +88,7 @@ test('player', async ({ page, t, captureScreen }) => {
 
   await pressKeys(page, 'Enter');
   await waitForPlayback(page);
-  await skipToEnd(page);
+  await skipToEndByRemote(page);
   await page.getByRole('button', { name: t('common.done') }).waitFor();
   await captureScreen('tv-class-complete');
   await pressKeys(page, 'Enter');

@@ -8,7 +8,7 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'slider', 'swit
   .concat('input', 'textarea')
   .join();
 
-async function listAxeViolations(page: Page) {
+export async function listAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

@@ -86,12 +86,8 @@ export async function waitForPlayback(page: Page) {
   });
 }
 
-export function getVideoPosition(page: Page) {
-  return page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
-}
-
 /** Presses the right arrow once for each step that remains of the video. */
-export async function skipToEnd(tv: Page) {
+export async function skipToEndByRemote(tv: Page) {
   const remainingSeconds = await tv
     .locator('video')
     .evaluate((video: HTMLVideoElement) => video.duration - video.currentTime);
