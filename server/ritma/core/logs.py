@@ -25,6 +25,9 @@ class RedactingFormatter(logging.Formatter):
 
     def format(self, record: logging.LogRecord) -> str:
         record.request_id = current_request_id.get()
+        # SQLAdmin passes the exception itself as the message.
+        if isinstance(record.msg, BaseException):
+            record.msg = type(record.msg).__qualname__
         if record.exc_info:
             # Another formatter can have cached the full text.
             record.exc_text = None

@@ -40,3 +40,10 @@ def test_log_omits_exception_messages(caplog):
     logging.getLogger("ritma").error("Failed", exc_info=ValueError(email))
     assert "ValueError" in caplog.text
     assert email not in caplog.text
+
+
+def test_log_omits_an_exception_that_is_logged_as_the_message(caplog):
+    email = "hannah@example.com"
+    logging.getLogger("sqladmin").error(ValueError(email))
+    assert "ValueError" in caplog.text
+    assert email not in caplog.text
