@@ -18,7 +18,7 @@ async def list_workout_logs(
     database: Database,
     base_url: BaseUrl,
 ) -> WorkoutLogPage:
-    """List her completed classes, newest first."""
+    """List the completed classes, newest first."""
     return await load_workout_log_page(
         database, base_url=base_url, user_id=principal.user_id, query=query
     )

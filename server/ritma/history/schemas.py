@@ -12,7 +12,7 @@ class CoachTotal(Schema):
 
 
 class WeekStreak(Schema):
-    """Her latest run of consecutive weeks with a workout, as the first date of each end week."""
+    """The latest run of consecutive weeks with a workout, as the first date of each end week."""
 
     first_week: date
     last_week: date

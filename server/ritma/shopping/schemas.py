@@ -19,7 +19,7 @@ class ShoppingItemContent(Schema):
     meal_plan_id: ContentId | None
     week_start: LocalDate | None
     recipe_ids: list[ContentId] = Field(max_length=28)
-    ingredient_id: ContentId | None = Field(description="Null for an item that she typed.")
+    ingredient_id: ContentId | None = Field(description="Null for a manual item.")
     name: ItemName
     plural_name: ItemName | None
     qty: Annotated[float, Field(gt=0, le=10_000_000)] | None

@@ -18,7 +18,7 @@ async def get_snapshot(
     base_url: BaseUrl,
     week_starts_on: Annotated[int, Query(alias="weekStartsOn", ge=0, le=6)] = 1,
 ) -> Snapshot:
-    """Return her snapshot and extend the session. `weekStartsOn` (0 is Sunday) defines streaks."""
+    """Return the snapshot and extend the session. `weekStartsOn` (0 is Sunday) defines streaks."""
     snapshot = await load_snapshot(
         database, base_url=base_url, user_id=principal.user_id, week_starts_on=week_starts_on
     )
