@@ -1,14 +1,7 @@
+import { BUILD_VARIABLES } from '@/__tests__/support/build-variables';
 import { readConfiguration } from '@/lib/services/configuration';
 
-const VARIABLES = {
-  EXPO_PUBLIC_API_URL: 'https://api.test',
-  EXPO_PUBLIC_TERMS_URL: 'https://ritma.test/terms',
-  EXPO_PUBLIC_PRIVACY_URL: 'https://ritma.test/privacy',
-  EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web',
-  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'ios',
-};
-
-beforeEach(() => Object.assign(process.env, VARIABLES));
+beforeEach(() => Object.assign(process.env, BUILD_VARIABLES));
 
 it('reads every variable', () => {
   expect(readConfiguration()).toEqual({
@@ -18,7 +11,7 @@ it('reads every variable', () => {
   });
 });
 
-it.each(Object.keys(VARIABLES))('names %s when it is empty', (name) => {
+it.each(Object.keys(BUILD_VARIABLES))('names %s when it is empty', (name) => {
   process.env[name] = '';
   expect(readConfiguration).toThrow(`${name} was not set`);
 });
