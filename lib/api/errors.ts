@@ -26,5 +26,6 @@ export function getErrorMessage(error: unknown): string {
   }
   const body = getErrorBody(error);
   if (!body) return i18n.t('common.unexpectedError');
-  return (i18n.language === 'es' && spanishServerErrors[body.code]) || body.message;
+  if (i18n.language !== 'es') return body.message;
+  return spanishServerErrors[body.code] ?? i18n.t('common.unexpectedError');
 }

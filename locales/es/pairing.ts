@@ -1,7 +1,7 @@
 import type { pairing as english } from '@/locales/en/pairing';
 
 export const pairing: typeof english = {
-  title: 'Conectar la TV',
+  title: 'Conectar la tele',
   headline: 'Entrena en pantalla grande',
   instructions: 'Abre Ritma en tu tele y escribe el código de 6 caracteres que aparece.',
   codeLabel: 'Código de la tele',

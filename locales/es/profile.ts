@@ -14,7 +14,7 @@ export const profile: typeof english = {
   weekStreak_other: 'semanas de racha',
   favourites: 'Favoritas',
   downloads: 'Descargas',
-  connectTv: 'Conectar la TV',
+  connectTv: 'Conectar la tele',
   retakeQuestionnaire: 'Repetir el cuestionario',
   language: 'Idioma',
   languageName: 'Español',

@@ -15,8 +15,8 @@ export const questionnaire: typeof english = {
     },
     disciplines: {
       question: '¿Cómo te gusta moverte?',
-      hint: 'Elige al menos una. Las combinaremos en tu plan.',
-      required: 'Elige al menos una para continuar.',
+      hint: 'Elige al menos una disciplina para tu plan.',
+      required: 'Elige al menos una disciplina para continuar.',
     },
     place: {
       question: '¿Dónde vas a entrenar?',
@@ -32,7 +32,7 @@ export const questionnaire: typeof english = {
   goals: {
     getStronger: 'Ganar fuerza',
     loseWeight: 'Perder peso',
-    improveFitness: 'Mejorar mi forma',
+    improveFitness: 'Mejorar mi forma física',
     improveFlexibility: 'Ser más flexible',
     reduceStress: 'Reducir el estrés',
   },

@@ -1,6 +1,6 @@
 /** Translations of the API's error messages, by error code. */
 export const serverErrors: Record<string, string> = {
-  article_not_found: 'Ese artículo ya no está disponible.',
+  article_not_found: 'Ese consejo ya no está disponible.',
   class_not_found: 'Esa clase ya no está disponible.',
   coach_not_found: 'Esa entrenadora ya no está disponible.',
   device_not_found: 'Ese dispositivo ya ha cerrado la sesión.',

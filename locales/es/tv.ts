@@ -5,11 +5,12 @@ export const tv: typeof english = {
   retrying: 'Reintentando…',
   pairing: {
     title: 'Entra con tu móvil',
-    goToProfile: 'Ve a <strong>Perfil</strong> y luego a <strong>Conectar la TV</strong>',
+    goToProfile: 'Ve a <strong>Perfil</strong> y luego a <strong>Conectar la tele</strong>',
     enterCode: 'Escribe este código',
     loading: 'Preparando tu código…',
     expiry: 'Este código caduca en <strong>{{time}}</strong>. Después te mostraremos otro.',
-    offline: 'No podemos conectar con Ritma. Revisa la conexión de tu tele.',
+    offline:
+      'No podemos conectar con Ritma. Revisa la conexión de tu tele. Seguiremos intentándolo.',
   },
   revoked: {
     title: 'Se ha cerrado la sesión en esta tele',
@@ -31,10 +32,10 @@ export const tv: typeof english = {
     minutesLeft: '{{count}} min para acabar',
     newClasses: 'Clases nuevas',
     newPlan: {
-      none: 'Responde cinco preguntas rápidas en tu móvil y tu plan aparecerá aquí.',
+      none: 'Responde a cinco preguntas rápidas en tu móvil y tu plan aparecerá aquí.',
       completed: 'Crea tus próximas ocho semanas en el móvil y aparecerán aquí.',
     },
-    browseHint: 'Encuentra una para hoy',
+    browseHint: 'Busca una clase para hoy',
   },
   classDetail: { restart: 'Desde el principio', favourited: 'En tus favoritas' },
   player: {

@@ -61,7 +61,7 @@ DELETION_TEXT: dict[Language, dict[str, str]] = {
         "mail_button": "Pedir la eliminación por correo",
         "data_heading": "Qué eliminamos",
         "data_body": (
-            "Tu perfil, planes, historial, favoritos, registros de agua y ánimo, lista de la "
+            "Tu perfil, planes, historial, favoritas, registros de agua y ánimo, lista de la "
             "compra y dispositivos conectados. No se puede deshacer. Podemos conservar la "
             "referencia de una compra en la tienda, sin vínculo con tu cuenta."
         ),

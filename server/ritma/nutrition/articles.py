@@ -44,5 +44,5 @@ async def load_article(database: AsyncSession, *, base_url: str, article_id: int
     )
     row = result.first()
     if row is None:
-        raise NotFoundError("article_not_found", "That article is no longer available.")
+        raise NotFoundError("article_not_found", "That tip is no longer available.")
     return Article.model_validate(row._asdict())
