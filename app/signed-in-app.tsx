@@ -11,7 +11,7 @@ import { ModalHost } from '@/components/ui/modal-host';
 import { useMemberData, useMemberState, useQueueOperation } from '@/hooks/use-account';
 import { usePlanAdvancement } from '@/hooks/use-plan-advancement';
 import { usePurchaseRecovery } from '@/hooks/use-purchase-recovery';
-import { useReminderScheduling } from '@/hooks/use-reminders';
+import { useReminderScheduling } from '@/hooks/use-class-reminders';
 import { useRevocationCleanup } from '@/hooks/use-revocation-cleanup';
 import type { Account } from '@/lib/auth/session';
 import { usePreferences } from '@/lib/preferences/preferences-store';

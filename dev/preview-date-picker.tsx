@@ -13,7 +13,7 @@ import {
   addDaysToKey,
   listCalendarWeeks,
   listWeekdays,
-  toDateKey,
+  formatDateKey,
   toLocalDate,
 } from '@/lib/dates/date-key';
 import type { PickerProps } from '@/lib/services/pickers';
@@ -23,8 +23,8 @@ export function PreviewDatePicker({ label, value, onChange }: PickerProps): Reac
   const { formatDateLabel, formatWeekday } = useFormatter();
   const weekStartsOn = useWeekStartsOn();
   const [monthStart, setMonthStart] = useState(`${value.slice(0, 7)}-01`);
-  const previousMonth = toDateKey(addMonths(toLocalDate(monthStart), -1));
-  const nextMonth = toDateKey(addMonths(toLocalDate(monthStart), 1));
+  const previousMonth = formatDateKey(addMonths(toLocalDate(monthStart), -1));
+  const nextMonth = formatDateKey(addMonths(toLocalDate(monthStart), 1));
   return (
     <WeekContainer role="group" aria-label={label}>
       <Row justify="space-between">

@@ -5,7 +5,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { Entitlement } from '@/lib/api/generated';
 import { isEntitled } from '@/lib/billing/access';
 import { getMembershipState, type MembershipState } from '@/lib/billing/membership';
-import { toDateKey } from '@/lib/dates/date-key';
+import { formatDateKey } from '@/lib/dates/date-key';
 
 type Membership = {
   entitlement: Entitlement;
@@ -25,7 +25,7 @@ export function useMembership(): Membership {
   const entitlement = useMemberData((data) => data.entitlement);
   const { term, expiresAt, store } = entitlement;
   const state = getMembershipState(entitlement);
-  const date = expiresAt ? formatDate(toDateKey(new Date(expiresAt)), 'dayMonthYear') : '';
+  const date = expiresAt ? formatDate(formatDateKey(new Date(expiresAt)), 'dayMonthYear') : '';
   const storeName = store ? t(`billing.stores.${store}`) : '';
   return {
     entitlement,

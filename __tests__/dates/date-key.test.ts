@@ -5,7 +5,7 @@ import {
   getWeekStart,
   listCalendarWeeks,
   listDates,
-  toDateKey,
+  formatDateKey,
 } from '@/lib/dates/date-key';
 
 // `npm run test:app` runs this directory in Los Angeles, Madrid and Auckland.
@@ -15,7 +15,7 @@ it.each([
   [18, 30],
   [23, 59],
 ])('uses the local day at %i:%i', (hour, minute) => {
-  expect(toDateKey(new Date(2027, 0, 11, hour, minute))).toBe('2027-01-11');
+  expect(formatDateKey(new Date(2027, 0, 11, hour, minute))).toBe('2027-01-11');
 });
 
 it.each(['2027-03-01', '2027-09-01', '2027-10-25'])(

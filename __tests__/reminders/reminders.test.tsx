@@ -4,7 +4,7 @@ import { buildPlan, buildSession, buildSnapshot } from '@/__tests__/support/buil
 import { renderScreen, TODAY } from '@/__tests__/support/render-screen';
 import { ReminderSwitch } from '@/components/reminders/reminder-switch';
 import { simulateReminderTap, useFakeNotifier } from '@/dev/fakeNotifier';
-import { useReminderScheduling } from '@/hooks/use-reminders';
+import { useReminderScheduling } from '@/hooks/use-class-reminders';
 
 const snapshot = buildSnapshot({
   plan: buildPlan([buildSession('a', TODAY), buildSession('b', '2027-01-13')]),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RestDayCard } from '@/components/board/rest-day-card';
-import { SessionCard } from '@/components/board/session-card';
+import { PlannedClassCard } from '@/components/board/planned-class-card';
 import { Banner } from '@/components/ui/banner';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -55,7 +55,7 @@ export function DayAgenda({ date, summary }: Props): ReactNode {
         <Banner tone="success" title={t('board.doneForToday')} message={describeNextClass()} />
       )}
       {visibleSessions.map((session, index) => (
-        <SessionCard
+        <PlannedClassCard
           key={session.id}
           session={session}
           footer={index === visibleSessions.length - 1 && footer}

@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/use-today';
 import type { ArticleSummary } from '@/lib/api/generated';
 import { listArticlesInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { cursorPaging, flattenPages } from '@/lib/api/paging';
-import { countDaysBetween, toDateKey } from '@/lib/dates/date-key';
+import { countDaysBetween, formatDateKey } from '@/lib/dates/date-key';
 
 const MIN_ROW_WIDTH = 330;
 
@@ -35,7 +35,7 @@ export function ArticleByline({ article: { authorRole, readingMin } }: ArticlePr
 function LatestArticle({ article }: ArticleProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const ageDays = countDaysBetween(toDateKey(new Date(article.publishedAt)), useToday());
+  const ageDays = countDaysBetween(formatDateKey(new Date(article.publishedAt)), useToday());
   return (
     <View style={styles.latest}>
       <FeatureCard

@@ -14,7 +14,7 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { isDeepEqual } from '@/lib/collections';
 import type { DateKey } from '@/lib/dates/date-key';
 
-const MAX_DOTS = 3;
+const MAX_DISCIPLINE_DOTS = 3;
 
 type Props = {
   date: DateKey;
@@ -74,7 +74,7 @@ function BaseDayCell({ date, sessions, isToday, isSelected, onSelect }: Props): 
         <Row gap="gapLine" style={styles.markers}>
           {done && <Icon name="checkmark-sharp" size={12} color="white" />}
           {pending
-            .slice(0, MAX_DOTS)
+            .slice(0, MAX_DISCIPLINE_DOTS)
             .map(({ id, classItem }) =>
               done ? (
                 <Icon key={id} name="ellipse" size={7} color="white" />

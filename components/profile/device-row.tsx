@@ -13,7 +13,7 @@ import {
   listDevicesQueryKey,
   revokeDeviceMutation,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { toDateKey } from '@/lib/dates/date-key';
+import { formatDateKey } from '@/lib/dates/date-key';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { showError, showToast } from '@/lib/feedback/toast';
 
@@ -51,7 +51,7 @@ export function DeviceRow({ device }: { device: Device }): ReactNode {
     );
   }
 
-  const lastSeenDate = toDateKey(new Date(device.lastSeenAt));
+  const lastSeenDate = formatDateKey(new Date(device.lastSeenAt));
   const revokeButton = (
     <TextButton
       label={t('common.remove')}

@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useReminderSetting } from '@/hooks/use-reminders';
+import { useReminderSetting } from '@/hooks/use-class-reminders';
 
 type Props = { time: string; leading?: ReactNode };
 

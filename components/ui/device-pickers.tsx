@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
-import { toDateKey, toLocalDate, toTimeOfDay } from '@/lib/dates/date-key';
+import { formatDateKey, toLocalDate, toTimeOfDay } from '@/lib/dates/date-key';
 import type { PickerProps, Pickers } from '@/lib/services/pickers';
 
 // No time zone changes its offset on this date, so every time of day exists on it.
@@ -58,7 +58,7 @@ function DatePicker({ label, value, onChange }: PickerProps): ReactNode {
       label={label}
       formattedValue={formatDateLabel(value, 'full')}
       value={toLocalDate(value)}
-      onChange={(date) => onChange(toDateKey(date))}
+      onChange={(date) => onChange(formatDateKey(date))}
     />
   );
 }

@@ -41,6 +41,8 @@ function listSmallTargets(page: Page) {
 /** Lists text that extends beyond an ancestor which hides its overflow instead of scrolling. */
 function listClippedTexts(page: Page) {
   return page.locator('[dir="auto"]').evaluateAll((texts: HTMLElement[]) => {
+    // A line box extends about this far beyond its glyphs.
+    const TOLERANCE = 2;
     const AXES = [
       { overflow: 'overflowX', start: 'left', end: 'right' },
       { overflow: 'overflowY', start: 'top', end: 'bottom' },
@@ -57,7 +59,9 @@ function listClippedTexts(page: Page) {
       // An element can be wider than its glyphs, and glyphs after an ellipsis exceed their element.
       return [text, glyphs]
         .map((source) => source.getBoundingClientRect())
-        .every((box) => box[start] < bounds[start] - 1 || box[end] > bounds[end] + 1);
+        .every(
+          (box) => box[start] < bounds[start] - TOLERANCE || box[end] > bounds[end] + TOLERANCE,
+        );
     }
     return texts
       .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden="true"]'))

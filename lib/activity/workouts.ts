@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { ClassItem, Snapshot } from '@/lib/api/generated';
 import { isEntitled } from '@/lib/billing/access';
-import { toDateKey } from '@/lib/dates/date-key';
+import { formatDateKey } from '@/lib/dates/date-key';
 import { findSessionToComplete } from '@/lib/plan/completion';
 import { advancePlan } from '@/lib/plan/scheduling';
 import type { Operation } from '@/lib/sync/operations';
@@ -18,7 +18,7 @@ export function listWorkoutOperations(data: Snapshot, workout: Workout, now: Dat
   const { classItem, startedFromSessionId, secondsWatched } = workout;
   const classId = classItem.id;
   // A class that runs past midnight counts for the day on which it started.
-  const date = toDateKey(new Date(now.getTime() - secondsWatched * 1000));
+  const date = formatDateKey(new Date(now.getTime() - secondsWatched * 1000));
   const plan = data.plan && advancePlan(data.plan, date);
   const sessionId =
     plan && findSessionToComplete(plan, { classId, startedFromSessionId, today: date });

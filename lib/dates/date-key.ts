@@ -7,7 +7,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 /** A calendar day on the device, as YYYY-MM-DD. Keys sort and compare as strings. */
 export type DateKey = string;
 
-export function toDateKey(date: Date): DateKey {
+export function formatDateKey(date: Date): DateKey {
   return formatISO(date, { representation: 'date' });
 }
 
@@ -21,11 +21,11 @@ export function toLocalDate(date: DateKey, time = '12:00'): Date {
 }
 
 export function getToday(): DateKey {
-  return toDateKey(new Date());
+  return formatDateKey(new Date());
 }
 
 export function addDaysToKey(date: DateKey, dayCount: number): DateKey {
-  return toDateKey(addDays(toLocalDate(date), dayCount));
+  return formatDateKey(addDays(toLocalDate(date), dayCount));
 }
 
 export function countDaysBetween(start: DateKey, end: DateKey): number {

@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/use-today';
 type Props = { session: SessionWithClass; footer?: ReactNode };
 
 /** A pending or done session. */
-export function SessionCard({ session, footer }: Props): ReactNode {
+export function PlannedClassCard({ session, footer }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateLabel, formatTime } = useFormatter();
   const navigation = useAppNavigation();
