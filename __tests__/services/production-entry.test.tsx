@@ -10,10 +10,15 @@ import { secureTokenStorage } from '@/lib/services/secure-token-storage';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false }),
+  cancelAllScheduledNotificationsAsync: async () => {},
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

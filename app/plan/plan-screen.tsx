@@ -33,22 +33,22 @@ function PlanContent({ plan }: { plan: Plan }): ReactNode {
   const weekClasses = pendingSessions
     .filter(({ scheduledDate }) => scheduledDate < weekEnd)
     .map(({ classItem }) => classItem);
-  const editButtons = plan.status === 'active' && <PlanEditButtons />;
+  const selectedSessions = sessions.filter(({ scheduledDate }) => scheduledDate === selectedDate);
+  const isActive = plan.status === 'active';
+  // On a phone, an empty day of a completed plan would cover the button for a new plan.
+  const hasDetail = isWide || isActive || selectedSessions.length > 0;
+  const editButtons = isActive && <PlanEditButtons />;
   const areButtonsInDetail = isWide || isTall;
 
   const detail = (
     <>
-      <DayPanel
-        date={selectedDate}
-        isToday={selectedDate === today}
-        sessions={sessions.filter(({ scheduledDate }) => scheduledDate === selectedDate)}
-      />
+      <DayPanel date={selectedDate} isToday={selectedDate === today} sessions={selectedSessions} />
       {areButtonsInDetail && editButtons}
       {isWide && <UpcomingSessions columnCount={2} />}
     </>
   );
   return (
-    <PlanLayout detail={detail}>
+    <PlanLayout detail={hasDetail && detail}>
       {pendingSessions.length === 0 && <NewPlanCard doneCount={progress.doneCount} />}
       <PlanProgressHeading progress={progress} variant="title" />
       <PlanGrid

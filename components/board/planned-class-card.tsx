@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useLayout } from '@/hooks/use-layout';
 import type { SessionWithClass } from '@/hooks/use-plan';
 import { useToday } from '@/hooks/use-today';
 
@@ -24,11 +25,13 @@ export function PlannedClassCard({ session, footer }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateLabel, formatTime } = useFormatter();
   const navigation = useAppNavigation();
+  const { isNarrow } = useLayout();
   const today = useToday();
   const { id, classId, classItem, scheduledDate } = session;
   const isDone = session.status === 'done';
   const day =
     scheduledDate === today ? t('common.today') : formatDateLabel(scheduledDate, 'weekday');
+  const duration = t('common.minutes', { count: classItem.durationMin });
   const openClass = (): void => navigation.navigate('ClassDetail', { classId, sessionId: id });
   return (
     <Card>
@@ -43,7 +46,7 @@ export function PlannedClassCard({ session, footer }: Props): ReactNode {
           </Text>
           <ClassMetadata
             classItem={classItem}
-            details={[t('common.minutes', { count: classItem.durationMin }), classItem.coachName]}
+            details={isNarrow ? [duration] : [duration, classItem.coachName]}
           />
         </Touchable>
         {isDone ? (

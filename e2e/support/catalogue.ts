@@ -16,7 +16,10 @@ export function locateClassTiles(page: Page) {
 /** Searches Explore for a seeded class and opens it. Other tests may publish newer classes. */
 export async function openSampleClass(page: Page, account: TestAccount) {
   const { data: classItem } = await account.api.get<ClassDetail>('/classes/1');
+  // The class is also in a carousel, which the search removes after its debounce delay.
+  const searchResponse = page.waitForResponse(/\/classes\?.*q=\w/);
   await page.getByRole('searchbox').fill(classItem.title);
+  await searchResponse;
   await locateClassTiles(page)
     .getByText(new RegExp(`^${classItem.title}`))
     .first()

@@ -63,8 +63,8 @@ export const explore = {
     addedToPlan: 'Added to your plan for {{date}}.',
     coachRole: 'Certified {{discipline}} coach',
     chapters: 'Chapters',
-    chapterCount_one: '{{count}} chapter',
-    chapterCount_other: '{{count}} chapters',
+    chapterCount_one: '{{count}} part',
+    chapterCount_other: '{{count}} parts',
     playChapter: 'Start at {{time}}, {{title}}',
   },
   planRequired: {

@@ -23,7 +23,7 @@ export const billing: typeof english = {
   noTrial: 'Sin prueba gratis',
   mostFlexible: 'La más flexible',
   monthlyPrice: '{{price}} al mes',
-  saving: '−{{percent}} %',
+  saving: '−{{percent}}\u00a0%',
   current: 'Actual',
   conditions: {
     trial: '{{trial}}; luego, {{price}} {{period}}.',

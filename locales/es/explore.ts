@@ -65,8 +65,8 @@ export const explore: typeof english = {
     addedToPlan: 'Añadida a tu plan para el {{date}}.',
     coachRole: 'Titulada en {{discipline}}',
     chapters: 'Capítulos',
-    chapterCount_one: '{{count}} capítulo',
-    chapterCount_other: '{{count}} capítulos',
+    chapterCount_one: '{{count}} parte',
+    chapterCount_other: '{{count}} partes',
     playChapter: 'Empezar en {{time}}, {{title}}',
   },
   planRequired: {
