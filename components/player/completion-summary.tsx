@@ -6,17 +6,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ClassCover } from '@/components/classes/class-cover';
-import { CompletionStats, NextSessionCard } from '@/components/player/completion-progress';
+import { NextSessionCard } from '@/components/player/next-session-card';
 import { Artwork } from '@/components/ui/artwork';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
+import { StatRow } from '@/components/ui/stat-row';
 import { Text } from '@/components/ui/text';
 import { MoodCard } from '@/components/wellbeing/mood-card';
 import { disciplineArtwork } from '@/constants/artwork';
 import { radii, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { useCompletionStats } from '@/hooks/use-completion-stats';
 import { useFirstName } from '@/hooks/use-first-name';
 import { useLayout } from '@/hooks/use-layout';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
@@ -49,6 +51,7 @@ export function CompletionSummary({ classItem }: { classItem: ClassItem }): Reac
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { isLandscape: isSideBySide, screenInset, columnInset } = useLayout();
+  const stats = useCompletionStats(classItem);
   useBackHandler(true, closePlayer);
 
   const paddingHorizontal = isSideBySide ? screenInset : columnInset;
@@ -83,7 +86,7 @@ export function CompletionSummary({ classItem }: { classItem: ClassItem }): Reac
           {!isSideBySide && cover}
           <View style={[styles.content, !isSideBySide && styles.overCover, { paddingHorizontal }]}>
             <CompletionHeading title={classItem.title} />
-            <CompletionStats classItem={classItem} />
+            <StatRow stats={stats} />
             <MoodCard title={t('player.summary.moodTitle')} />
             <NextSessionCard />
           </View>

@@ -5,8 +5,9 @@ import { Column } from '@/components/ui/stack';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
+import type { Stat } from '@/lib/history/activity';
 
-type Props = { stats: { value: string; unit?: string; label: string }[] };
+type Props = { stats: Stat[] };
 
 export function StatRow({ stats }: Props): ReactNode {
   const styles = useStyles();

@@ -6,6 +6,9 @@ import { addDaysToKey, getWeekStart, type DateKey } from '@/lib/dates/date-key';
 export const CHART_WEEK_COUNT = 8;
 
 export type CompletedClass = WorkoutLog & { classItem: ClassItem };
+/** A formatted figure with its caption. */
+export type Stat = { value: string; unit?: string; label: string };
+
 export type Activity = { classCount: number; minutes: number };
 export type WeekActivity = Activity & { startDate: DateKey };
 

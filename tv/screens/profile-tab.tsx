@@ -6,13 +6,14 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useMemberData } from '@/hooks/use-account';
+import { useMemberStats } from '@/hooks/use-member-stats';
 import { LANGUAGES } from '@/lib/i18n/i18n';
 import { usePreferences } from '@/lib/preferences/preferences-store';
 import { MemberAvatar } from '@/tv/components/home/member-avatar';
-import { MemberStats } from '@/tv/components/profile/member-stats';
 import { MembershipPanel } from '@/tv/components/profile/membership-panel';
 import { SignOutButton } from '@/tv/components/profile/sign-out-button';
 import { TvButton } from '@/tv/components/ui/tv-button';
+import { TvStatRow } from '@/tv/components/ui/tv-stat-row';
 import { truncatedHeadline } from '@/tv/constants';
 
 const AVATAR_SIZE = 184;
@@ -21,6 +22,7 @@ export function ProfileTab(): ReactNode {
   const { t, i18n } = useTranslation();
   const { displayName, email } = useMemberData((data) => data.profile);
   const otherLanguage = LANGUAGES.find((language) => language !== i18n.language);
+  const stats = useMemberStats();
   return (
     <Column flex justify="space-between" style={styles.tab}>
       <Row gap="gapTv">
@@ -36,7 +38,7 @@ export function ProfileTab(): ReactNode {
       </Row>
       <Column gap="gapSection">
         <Row align="stretch" gap="gapTv">
-          <MemberStats />
+          <TvStatRow stats={stats} />
           <MembershipPanel />
         </Row>
         <Text variant="tvBody">{t('tv.profile.manageOnPhone')}</Text>

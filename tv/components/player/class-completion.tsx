@@ -7,12 +7,13 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { darkTheme, spacing } from '@/constants/theme';
+import { useCompletionStats } from '@/hooks/use-completion-stats';
 import { useFirstName } from '@/hooks/use-first-name';
 import { usePlayback } from '@/hooks/use-playback-session';
 import { FocusScope } from '@/tv/components/focus/focus-scope';
-import { MemberStats } from '@/tv/components/profile/member-stats';
 import { Backdrop } from '@/tv/components/ui/backdrop';
 import { TvButton } from '@/tv/components/ui/tv-button';
+import { TvStatRow } from '@/tv/components/ui/tv-stat-row';
 import { tvSizes } from '@/tv/constants';
 
 const BACKDROP_WIDTH = 1680;
@@ -22,6 +23,7 @@ export function ClassCompletion({ onClose }: { onClose: () => void }): ReactNode
   const { t } = useTranslation();
   const { classItem } = usePlayback().request;
   const name = useFirstName();
+  const stats = useCompletionStats(classItem);
   return (
     <FocusScope keyHandlers={{ back: onClose, stop: onClose }} style={styles.screen}>
       <Backdrop width={BACKDROP_WIDTH} style={styles.backdrop}>
@@ -36,7 +38,7 @@ export function ClassCompletion({ onClose }: { onClose: () => void }): ReactNode
           <Text variant="tvStep">{t('player.summary.classDone', { title: classItem.title })}</Text>
         </Row>
       </Column>
-      <MemberStats />
+      <TvStatRow stats={stats} />
       <TvButton label={t('common.done')} onPress={onClose} />
     </FocusScope>
   );

@@ -4,16 +4,18 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { darkTheme, radii, spacing } from '@/constants/theme';
-import { useMemberStats } from '@/hooks/use-member-stats';
+import type { Stat } from '@/lib/history/activity';
 import { tvSizes } from '@/tv/constants';
 
-export function MemberStats(): ReactNode {
-  const stats = useMemberStats();
+export function TvStatRow({ stats }: { stats: Stat[] }): ReactNode {
   return (
     <Row style={styles.panel}>
-      {stats.map(({ value, label }, index) => (
+      {stats.map(({ value, unit, label }, index) => (
         <Column key={label} align="center" style={[styles.stat, index > 0 && styles.divided]}>
-          <Text variant="tvHeadline">{value}</Text>
+          <Text variant="tvHeadline">
+            {value}
+            {unit ? <Text variant="tvLabel" color="textSubtle">{` ${unit}`}</Text> : null}
+          </Text>
           <Text variant="tvBody" color="textSubtle">
             {label}
           </Text>
