@@ -56,6 +56,11 @@ it('says that downloads are locked once the membership has ended', async () => {
   expect(screen.getByText(/Your membership has ended/)).toBeOnTheScreen();
 });
 
+it('does not call a download ready to play once the membership has ended', async () => {
+  await renderWithDownload(buildSnapshot({ entitlement: buildEntitlement({ status: 'expired' }) }));
+  expect(screen.getByRole('heading', { name: 'On this device' })).toBeOnTheScreen();
+});
+
 it('asks the user to go online 8 days after the last entitlement check', async () => {
   const { account } = await renderWithDownload();
   act(

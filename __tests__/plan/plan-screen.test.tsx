@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   buildEntitlement,
   buildPlan,
@@ -58,3 +60,9 @@ it.each(['Edit schedule', 'Add program'])(
     expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
   },
 );
+
+it('offers only the 56 dates of a plan that starts midweek', async () => {
+  const midweekPlan = buildPlan(plan.sessions, { startDate: '2027-01-07' });
+  await renderScreen(PlanScreen, { snapshot: buildSnapshot({ plan: midweekPlan }) });
+  expect(screen.getAllByRole('radio')).toHaveLength(56);
+});

@@ -16,6 +16,7 @@ import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { TwoColumns } from '@/components/ui/two-columns';
 import { HydrationCard } from '@/components/wellbeing/hydration-card';
 import { MoodCard } from '@/components/wellbeing/mood-card';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLayout } from '@/hooks/use-layout';
 import { usePlan } from '@/hooks/use-plan';
 import { useSelectedDate } from '@/hooks/use-selected-date';
@@ -26,12 +27,17 @@ import { listPendingSessions } from '@/lib/plan/sessions';
 export function BoardScreen(): ReactNode {
   const { t } = useTranslation();
   const { isWide, isLandscape } = useLayout();
+  const navigation = useAppNavigation();
   const plan = usePlan();
   const today = useToday();
   const [selectedDate, selectDate] = useSelectedDate();
 
   const progress = plan && getPlanProgress(plan, today);
   const isInProgress = plan !== null && listPendingSessions(plan).length > 0;
+  const planLink = {
+    label: t('board.seePlan'),
+    onPress: () => navigation.navigate('Plan', { screen: 'Home', pop: true }),
+  };
   const weekStrip = <WeekStrip selectedDate={selectedDate} onSelect={selectDate} />;
   const summary = progress && <PlanProgressSummary progress={progress} />;
 
@@ -49,7 +55,7 @@ export function BoardScreen(): ReactNode {
               ) : (
                 <NewPlanCard doneCount={progress?.doneCount} />
               )}
-              {isWide && <UpcomingSessions columnCount={isLandscape ? 4 : 2} />}
+              {isWide && <UpcomingSessions columnCount={isLandscape ? 4 : 2} action={planLink} />}
             </>
           }
           secondary={

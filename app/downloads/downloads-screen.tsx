@@ -75,6 +75,7 @@ function EmptyDownloads(): ReactNode {
 
 export function DownloadsScreen(): ReactNode {
   const { t } = useTranslation();
+  const isEntitled = useIsEntitled();
   const downloads = useDownloads();
   const ready = downloads.filter(isReady);
   const unfinished = downloads.filter((download) => !isReady(download));
@@ -88,7 +89,10 @@ export function DownloadsScreen(): ReactNode {
             <AccessNotice />
             <StorageSummary usedBytes={sumBytes(ready)} />
             <DownloadGroup title={t('downloads.notReady')} downloads={unfinished} />
-            <DownloadGroup title={t('downloads.ready')} downloads={ready} />
+            <DownloadGroup
+              title={t(isEntitled ? 'downloads.ready' : 'downloads.onDevice')}
+              downloads={ready}
+            />
           </>
         )}
       </ScreenScroll>

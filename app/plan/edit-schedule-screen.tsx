@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PreferredTimeField } from '@/components/plan/preferred-time-field';
 import { SchedulePreview } from '@/components/plan/schedule-preview';
@@ -17,13 +17,14 @@ import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { FieldError } from '@/components/ui/text-field';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useQueueOperation } from '@/hooks/use-account';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePlan } from '@/hooks/use-plan';
 import { usePlanEditor } from '@/hooks/use-plan-editor';
+import { createThemedStyles } from '@/hooks/use-theme';
 import type { Plan } from '@/lib/api/generated';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { showToast } from '@/lib/feedback/toast';
@@ -32,6 +33,7 @@ import { scheduleSchema } from '@/lib/plan/validation';
 function ScheduleForm({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const editPlan = usePlanEditor();
   const queueOperation = useQueueOperation();
@@ -93,9 +95,9 @@ function ScheduleForm({ plan }: { plan: Plan }): ReactNode {
             leading={<IconTile name="time-outline" />}
             title={t('plan.preferredTime')}
             trailing={
-              <Text variant="header" color="brandText">
-                {formatTime(preferredTime)}
-              </Text>
+              <View style={styles.timeValue}>
+                <Text variant="header">{formatTime(preferredTime)}</Text>
+              </View>
             }
             onPress={() => setIsPickingTime(!isPickingTime)}
           />
@@ -119,4 +121,12 @@ export function EditScheduleScreen(): ReactNode {
   return plan && <ScheduleForm plan={plan} />;
 }
 
-const styles = StyleSheet.create({ timeField: { padding: spacing.gapInline } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  timeValue: {
+    paddingHorizontal: spacing.gapStack,
+    paddingVertical: spacing.gapInline,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.controlBackground,
+  },
+  timeField: { padding: spacing.gapInline },
+}));

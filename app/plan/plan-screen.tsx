@@ -1,5 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DownloadWeekButton } from '@/components/downloads/download-week-button';
@@ -19,14 +19,18 @@ import { usePlan, usePlanSessions } from '@/hooks/use-plan';
 import { useSelectedDate } from '@/hooks/use-selected-date';
 import { useToday } from '@/hooks/use-today';
 import type { Plan } from '@/lib/api/generated';
-import { addDaysToKey } from '@/lib/dates/date-key';
+import { addDaysToKey, clampDate } from '@/lib/dates/date-key';
 import { getLastPlanDate, getPlanProgress } from '@/lib/plan/progress';
 
 function PlanContent({ plan }: { plan: Plan }): ReactNode {
   const { isWide, isTall } = useLayout();
   const sessions = usePlanSessions();
+  // One edit can change most cells, so the grid follows after the rest of the screen has responded.
+  const gridSessions = useDeferredValue(sessions);
   const today = useToday();
-  const [selectedDate, selectDate] = useSelectedDate();
+  const lastDate = getLastPlanDate(plan);
+  const [requestedDate, selectDate] = useSelectedDate();
+  const selectedDate = clampDate(requestedDate, plan.startDate, lastDate);
   const progress = getPlanProgress(plan, today);
   const pendingSessions = sessions.filter(({ status }) => status === 'pending');
   const weekEnd = addDaysToKey(today, daysInWeek);
@@ -35,8 +39,8 @@ function PlanContent({ plan }: { plan: Plan }): ReactNode {
     .map(({ classItem }) => classItem);
   const selectedSessions = sessions.filter(({ scheduledDate }) => scheduledDate === selectedDate);
   const isActive = plan.status === 'active';
-  // On a phone, an empty day of a completed plan would cover the button for a new plan.
-  const hasDetail = isWide || isActive || selectedSessions.length > 0;
+  // On a phone, a completed plan leaves the room to `NewPlanCard` until a date is selected.
+  const hasDetail = isWide || isActive || selectedDate === requestedDate;
   const editButtons = isActive && <PlanEditButtons />;
   const areButtonsInDetail = isWide || isTall;
 
@@ -52,8 +56,9 @@ function PlanContent({ plan }: { plan: Plan }): ReactNode {
       {pendingSessions.length === 0 && <NewPlanCard doneCount={progress.doneCount} />}
       <PlanProgressHeading progress={progress} variant="title" />
       <PlanGrid
-        plan={plan}
-        sessions={sessions}
+        firstDate={plan.startDate}
+        lastDate={lastDate}
+        sessions={gridSessions}
         today={today}
         selectedDate={selectedDate}
         onSelect={selectDate}

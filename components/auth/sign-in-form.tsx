@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { FieldError, TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { getErrorMessage, getErrorStatus } from '@/lib/api/errors';
 import { recordDisclaimerAcceptance } from '@/lib/auth/disclaimer';
 import { sendEmailLink } from '@/lib/auth/email-link';
@@ -20,6 +21,7 @@ import { signInSchema, type SignInValues } from '@/lib/auth/validation';
 
 export function SignInForm({ onLinkSent }: { onLinkSent: (email: string) => void }): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { control, handleSubmit, setError, setValue, trigger } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { isDisclaimerAccepted: false, email: '' },
@@ -87,6 +89,7 @@ export function SignInForm({ onLinkSent }: { onLinkSent: (email: string) => void
       {errors.root && <Banner tone="error" message={errors.root.message} />}
       <Button
         label={t('auth.sendLink')}
+        icon={isNarrow ? undefined : 'mail-outline'}
         isLoading={isSubmitting}
         onPress={() => void submitEmail()}
       />

@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFreeBytes } from '@/hooks/use-downloads';
+import { useIsEntitled } from '@/hooks/use-entitlement';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatBytes } from '@/lib/downloads/sizes';
 
@@ -14,6 +15,7 @@ const MIN_VISIBLE_FRACTION = 0.03;
 export function StorageSummary({ usedBytes }: { usedBytes: number }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const isEntitled = useIsEntitled();
   const freeBytes = useFreeBytes(usedBytes);
   const usedFraction =
     usedBytes > 0 ? Math.max(usedBytes / (usedBytes + freeBytes), MIN_VISIBLE_FRACTION) : 0;
@@ -29,9 +31,11 @@ export function StorageSummary({ usedBytes }: { usedBytes: number }): ReactNode 
         </Text>
       </Row>
       <ProgressBar fractions={[usedFraction]} height={8} />
-      <Text variant="bodySmall" color="textSubtle">
-        {t('downloads.offlineRule')}
-      </Text>
+      {isEntitled && (
+        <Text variant="bodySmall" color="textSubtle">
+          {t('downloads.offlineRule')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ export function ClassTags({ classItem }: { classItem: ClassItem }): ReactNode {
   return (
     <Row wrap gap="gapTight">
       <Tag discipline={disciplineId} label={t(`classes.disciplines.${disciplineId}`)} />
-      <Tag label={t('common.minutes', { count: durationMin })} />
+      <Tag icon="time-outline" label={t('common.minutes', { count: durationMin })} />
       <Tag
         leading={<IntensityBars intensity={intensity} />}
         label={t(`classes.intensities.${getIntensityName(intensity)}`)}

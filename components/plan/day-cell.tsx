@@ -93,7 +93,6 @@ export const DayCell = memo(BaseDayCell, isDeepEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: {
-    flex: 1,
     height: sizes.touchTarget + spacing.gapLine,
     borderWidth: 2,
     borderColor: colors.transparent,

@@ -10,9 +10,8 @@ import { WeekContainer } from '@/components/ui/week-container';
 import { spacing } from '@/constants/theme';
 import { useWeekStartsOn } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
-import type { Plan } from '@/lib/api/generated';
-import { listCalendarWeeks } from '@/lib/dates/date-key';
-import { getLastPlanDate, getPlanWeekIndex } from '@/lib/plan/progress';
+import { listCalendarWeeks, type DateKey } from '@/lib/dates/date-key';
+import { getPlanWeekIndex } from '@/lib/plan/progress';
 
 function Legend({ sessions }: Pick<CalendarProps, 'sessions'>): ReactNode {
   const { t } = useTranslation();
@@ -36,13 +35,14 @@ function Legend({ sessions }: Pick<CalendarProps, 'sessions'>): ReactNode {
   );
 }
 
-export function PlanGrid({ plan, ...calendar }: CalendarProps & { plan: Plan }): ReactNode {
+type Props = CalendarProps & { firstDate: DateKey; lastDate: DateKey };
+
+export function PlanGrid({ firstDate, lastDate, ...calendar }: Props): ReactNode {
   const { t } = useTranslation();
   const hasWeekLabels = !useLayout().isNarrow;
   const labelWidth = hasWeekLabels ? spacing.insetTablet : 0;
-  const lastDate = getLastPlanDate(plan);
-  const weeks = listCalendarWeeks(plan.startDate, lastDate, useWeekStartsOn());
-  const currentWeekIndex = getPlanWeekIndex(plan, calendar.today);
+  const weeks = listCalendarWeeks(firstDate, lastDate, useWeekStartsOn());
+  const currentWeekIndex = getPlanWeekIndex(firstDate, calendar.today);
   return (
     <WeekContainer labelWidth={labelWidth}>
       <View style={[styles.weekdays, { paddingLeft: labelWidth }]}>
@@ -57,14 +57,17 @@ export function PlanGrid({ plan, ...calendar }: CalendarProps & { plan: Plan }):
               variant="labelSmall"
               color={weekIndex === currentWeekIndex ? 'brandText' : 'textSubtle'}
               allowFontScaling={false}
-              style={{ width: labelWidth }}
+              style={[styles.weekLabel, { width: labelWidth }]}
             >
-              {weekIndex <= getPlanWeekIndex(plan, lastDate) &&
+              {weekIndex <= getPlanWeekIndex(firstDate, lastDate) &&
                 t('plan.weekAbbreviation', { number: weekIndex + 1 })}
             </Text>
           )}
           <Column flex>
-            <WeekRow dates={dates} {...calendar} />
+            <WeekRow
+              dates={dates.map((date) => (date >= firstDate && date <= lastDate ? date : null))}
+              {...calendar}
+            />
           </Column>
         </Row>
       ))}
@@ -75,6 +78,7 @@ export function PlanGrid({ plan, ...calendar }: CalendarProps & { plan: Plan }):
 
 const styles = StyleSheet.create({
   weekdays: { paddingBottom: spacing.gapTight },
+  weekLabel: { paddingBottom: spacing.gapInline },
   legend: { columnGap: spacing.gapInline, paddingTop: spacing.gapTight },
   struckThrough: { textDecorationLine: 'line-through' },
 });

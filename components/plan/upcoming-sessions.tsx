@@ -14,7 +14,9 @@ import { useToday } from '@/hooks/use-today';
 
 const VISIBLE_SESSION_COUNT = { portrait: 8, landscape: 4 };
 
-export function UpcomingSessions({ columnCount }: { columnCount: number }): ReactNode {
+type Props = { columnCount: number; action?: { label: string; onPress: () => void } };
+
+export function UpcomingSessions({ columnCount, action }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateLabel } = useFormatter();
   const navigation = useAppNavigation();
@@ -26,7 +28,7 @@ export function UpcomingSessions({ columnCount }: { columnCount: number }): Reac
   if (sessions.length === 0) return null;
   return (
     <View>
-      <SectionHeader title={t('plan.comingUp')} />
+      <SectionHeader title={t('plan.comingUp')} action={action} />
       <Row wrap align="flex-start" style={styles.grid}>
         {sessions
           .slice(0, VISIBLE_SESSION_COUNT[isLandscape ? 'landscape' : 'portrait'])

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DayCell } from '@/components/plan/day-cell';
 import { Row } from '@/components/ui/stack';
@@ -20,7 +20,7 @@ export function WeekdayLabels({ highlightedWeekday }: { highlightedWeekday?: num
           color={weekday === highlightedWeekday ? 'brandText' : 'textSubtle'}
           isCentered
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.label}
+          style={styles.column}
         >
           {formatWeekday(weekday, 'weekdayShort')}
         </Text>
@@ -36,30 +36,35 @@ export type CalendarProps = {
   onSelect: (date: DateKey) => void;
 };
 
+type WeekRowProps = CalendarProps & {
+  /** Null leaves a column empty. */
+  dates: (DateKey | null)[];
+};
+
 export function WeekRow({
   dates,
   sessions,
   today,
   selectedDate,
   onSelect,
-}: CalendarProps & { dates: DateKey[] }): ReactNode {
-  const days = dates.map((date) => ({
-    date,
-    sessions: sessions.filter(({ scheduledDate }) => scheduledDate === date),
-  }));
+}: WeekRowProps): ReactNode {
   return (
     <Row>
-      {days.map((day) => (
-        <DayCell
-          key={day.date}
-          {...day}
-          isToday={day.date === today}
-          isSelected={day.date === selectedDate}
-          onSelect={onSelect}
-        />
+      {dates.map((date, index) => (
+        <View key={index} style={styles.column}>
+          {date !== null && (
+            <DayCell
+              date={date}
+              sessions={sessions.filter(({ scheduledDate }) => scheduledDate === date)}
+              isToday={date === today}
+              isSelected={date === selectedDate}
+              onSelect={onSelect}
+            />
+          )}
+        </View>
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -36,7 +36,7 @@ export function CoverScreen(props: Props): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { width, height, isLandscape, isNarrow, isWide, screenInset, columnInset } = useLayout();
+  const { height, isLandscape, isNarrow, isWide, screenInset, columnInset } = useLayout();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const [isScrolledPastCover, setIsScrolledPastCover] = useState(false);
@@ -63,12 +63,7 @@ export function CoverScreen(props: Props): ReactNode {
   );
 
   return (
-    <Screen
-      footer={footer}
-      footerStyle={
-        isSideBySide && { paddingLeft: width / 2 + screenInset, paddingRight: screenInset }
-      }
-    >
+    <View style={styles.panes}>
       {isFocused && cover !== undefined && !hasHeader && !isSideBySide && (
         <StatusBar style="light" />
       )}
@@ -83,8 +78,8 @@ export function CoverScreen(props: Props): ReactNode {
           style={[styles.floatingButton, { top: top + spacing.gapInline }]}
         />
       )}
-      <View style={styles.panes}>
-        {isSideBySide && <View style={styles.coverPane}>{artwork}</View>}
+      {isSideBySide && <View style={styles.coverPane}>{artwork}</View>}
+      <Screen footer={footer} footerStyle={isSideBySide && { paddingHorizontal: screenInset }}>
         <ScrollView
           style={styles.pane}
           scrollEventThrottle={32}
@@ -107,15 +102,15 @@ export function CoverScreen(props: Props): ReactNode {
             style={[
               styles.content,
               isSideBySide
-                ? { marginTop: top, paddingHorizontal: screenInset }
+                ? { marginTop: top + spacing.insetTablet, paddingHorizontal: screenInset }
                 : { marginTop: -radii.sheet, paddingHorizontal: columnInset },
             ]}
           >
             {children}
           </View>
         </ScrollView>
-      </View>
-    </Screen>
+      </Screen>
+    </View>
   );
 }
 

@@ -52,11 +52,11 @@ export function HydrationCard(): ReactNode {
             <Text
               variant="bodySmallStrong"
               color="textSubtle"
-            >{` ${t('wellbeing.waterUnit')}`}</Text>
+            >{` ${t('wellbeing.waterUnit')} `}</Text>
+            <Icon name="create-outline" size={14} color="textSubtle" />
           </Text>
           <Text variant="bodySmall" color="textSubtle">
-            {t('wellbeing.waterGoal', { goal })}{' '}
-            <Icon name="create-outline" size={13} color="textSubtle" />
+            {t('wellbeing.waterGoal', { goal })}
           </Text>
         </Touchable>
       </Row>

@@ -41,6 +41,10 @@ export function getLatestDate(first: DateKey, ...others: DateKey[]): DateKey {
   return others.reduce((latest, date) => (date > latest ? date : latest), first);
 }
 
+export function clampDate(date: DateKey, min: DateKey, max: DateKey): DateKey {
+  return date > max ? max : getLatestDate(date, min);
+}
+
 export function getWeekStart(date: DateKey, weekStartsOn: number): DateKey {
   return addDaysToKey(date, -((getWeekday(date) - weekStartsOn + daysInWeek) % daysInWeek));
 }

@@ -1,5 +1,5 @@
 import type { Plan, WorkoutLog } from '@/lib/api/generated';
-import { getLatestDate, type DateKey } from '@/lib/dates/date-key';
+import { clampDate, type DateKey } from '@/lib/dates/date-key';
 import { listPendingOnDate, listPendingSessions, upsertSessions } from '@/lib/plan/sessions';
 
 type FinishedClass = { classId: number; startedFromSessionId?: string; today: DateKey };
@@ -19,8 +19,7 @@ export function findSessionToComplete(plan: Plan, finished: FinishedClass): stri
 export function completeSession(plan: Plan, log: WorkoutLog): Plan {
   const session = plan.sessions.find(({ id }) => id === log.sessionId);
   if (session?.status !== 'pending' && session?.status !== 'missed') return plan;
-  const scheduledDate =
-    log.date > plan.endDate ? plan.endDate : getLatestDate(log.date, plan.startDate);
+  const scheduledDate = clampDate(log.date, plan.startDate, plan.endDate);
   return upsertSessions(plan, [
     { ...session, status: 'done', classId: log.classId, scheduledDate },
   ]);

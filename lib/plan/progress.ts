@@ -20,8 +20,8 @@ export function getLastPlanDate(plan: Plan): DateKey {
   return getLatestDate(addDaysToKey(plan.endDate, -1), ...sessionDates);
 }
 
-export function getPlanWeekIndex(plan: Plan, date: DateKey): number {
-  return Math.max(0, Math.floor(countDaysBetween(plan.startDate, date) / daysInWeek));
+export function getPlanWeekIndex(startDate: DateKey, date: DateKey): number {
+  return Math.max(0, Math.floor(countDaysBetween(startDate, date) / daysInWeek));
 }
 
 export function getPlanProgress(plan: Plan, today: DateKey): PlanProgress {
@@ -29,11 +29,11 @@ export function getPlanProgress(plan: Plan, today: DateKey): PlanProgress {
     .filter(({ status }) => status !== 'skipped')
     .map(({ status, scheduledDate }) => ({
       isDone: status === 'done',
-      weekIndex: getPlanWeekIndex(plan, scheduledDate),
+      weekIndex: getPlanWeekIndex(plan.startDate, scheduledDate),
     }));
-  const weekCount = getPlanWeekIndex(plan, getLastPlanDate(plan)) + 1;
+  const weekCount = getPlanWeekIndex(plan.startDate, getLastPlanDate(plan)) + 1;
   return {
-    weekNumber: Math.min(getPlanWeekIndex(plan, today) + 1, weekCount),
+    weekNumber: Math.min(getPlanWeekIndex(plan.startDate, today) + 1, weekCount),
     weekCount,
     doneCount: sessions.filter(({ isDone }) => isDone).length,
     sessionCount: sessions.length,

@@ -9,6 +9,7 @@ export const board = {
   streak: '{{count}} wk',
   streakLabel: '{{count}}-week streak. Open your history',
   dayAndTime: '{{day}} at {{time}}',
+  seePlan: 'See plan',
   doneForToday: 'You’re done for today.',
   takeItEasy: 'Take it easy.',
   nextClassTomorrow: 'Your next class is tomorrow.',

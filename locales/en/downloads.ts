@@ -9,6 +9,7 @@ export const downloads = {
   progress: '{{percent}}% · {{received, number}} of {{total, number}} MB',
   notReady: 'Not ready yet',
   ready: 'Ready to play offline',
+  onDevice: 'On this device',
   ofClasses: 'of classes',
   freeSpace: '{{size}} free',
   offlineRule: 'Go online once every 7 days to keep watching.',

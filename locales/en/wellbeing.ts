@@ -1,6 +1,6 @@
 export const wellbeing = {
-  waterUnit: 'ml water',
-  waterGoal: 'of {{goal}} ml',
+  waterUnit: 'ml',
+  waterGoal: 'of {{goal}} ml water',
   waterSummary: '{{amount}} of {{goal}} ml water. Edit goal',
   addWater: '+{{amount}} ml',
   undoWater: 'Undo {{amount}} ml',

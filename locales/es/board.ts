@@ -11,6 +11,7 @@ export const board: typeof english = {
   streak: '{{count}} sem',
   streakLabel: 'Semanas seguidas: {{count}}. Abrir tu historial',
   dayAndTime: '{{day}} · {{time}}',
+  seePlan: 'Ver plan',
   doneForToday: 'Por hoy has terminado.',
   takeItEasy: 'Tómatelo con calma.',
   nextClassTomorrow: 'Tu próxima clase es mañana.',

@@ -11,6 +11,7 @@ export const downloads: typeof english = {
   progress: '{{percent}}\u00a0% · {{received, number}} de {{total, number}} MB',
   notReady: 'Pendientes',
   ready: 'Listas para ver sin conexión',
+  onDevice: 'En este dispositivo',
   ofClasses: 'en clases',
   freeSpace: '{{size}} libres',
   offlineRule: 'Conéctate una vez cada 7 días para seguir viéndolas.',

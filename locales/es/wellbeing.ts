@@ -1,8 +1,8 @@
 import type { wellbeing as english } from '@/locales/en/wellbeing';
 
 export const wellbeing: typeof english = {
-  waterUnit: 'ml de agua',
-  waterGoal: 'de {{goal}} ml',
+  waterUnit: 'ml',
+  waterGoal: 'de {{goal}} ml de agua',
   waterSummary: '{{amount}} de {{goal}} ml de agua. Editar objetivo',
   addWater: '+{{amount}} ml',
   undoWater: 'Deshacer {{amount}} ml',

@@ -65,7 +65,10 @@ function usePlanRow(): BoardRow {
       scheduledDate === today ? t('common.today') : formatDateLabel(scheduledDate, 'short');
     const overline = [
       t('board.dayAndTime', { day, time: formatTime(session.time) }),
-      t('plan.weekOf', { weekNumber: getPlanWeekIndex(plan, scheduledDate) + 1, weekCount }),
+      t('plan.weekOf', {
+        weekNumber: getPlanWeekIndex(plan.startDate, scheduledDate) + 1,
+        weekCount,
+      }),
     ].join(' · ');
     return { key: id, classItem, overline, details: [day], sessionId: id, isPlayable: true };
   };
