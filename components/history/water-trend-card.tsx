@@ -28,7 +28,7 @@ export function WaterTrendCard(): ReactNode {
         average ? t('history.litresPerDay', { count: litres, litres: formatNumber(litres) }) : null
       }
       days={days}
-      describeValue={(amountMl) => `${formatNumber(amountMl)} ${t('wellbeing.waterUnit')}`}
+      describeValue={(amountMl) => t('history.waterAmount', { amount: formatNumber(amountMl) })}
     >
       {days.map(({ date, value }, index) => {
         const height = Math.min(1, (value ?? 0) / goalMl) * TREND_CHART_HEIGHT;

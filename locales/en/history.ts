@@ -19,6 +19,7 @@ export const history = {
     good: 'Good overall',
     great: 'Great overall',
   },
+  waterAmount: '{{amount}} ml water',
   waterTitle: 'Water, last 7 days',
   litresPerDay_one: '{{litres}} litre a day',
   litresPerDay_other: '{{litres}} litres a day',

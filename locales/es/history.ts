@@ -21,6 +21,7 @@ export const history: typeof english = {
     good: 'Bueno',
     great: 'Muy bueno',
   },
+  waterAmount: '{{amount}} ml de agua',
   waterTitle: 'Agua, últimos 7 días',
   litresPerDay_one: '{{litres}} litro al día',
   litresPerDay_other: '{{litres}} litros al día',
