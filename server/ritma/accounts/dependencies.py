@@ -13,12 +13,16 @@ from ritma.dependencies import AppSettings, Database, SessionFactory
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+def require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    if credentials is None:
+        raise SessionExpiredError
+    return credentials.credentials
+
+
 async def require_session(
     credentials: Credentials, database: Database, settings: AppSettings
 ) -> Principal:
-    if credentials is None:
-        raise SessionExpiredError
-    return await authenticate_token(database, settings, credentials.credentials)
+    return await authenticate_token(database, settings, require_token(credentials))
 
 
 CurrentPrincipal = Annotated[Principal, Depends(require_session)]
@@ -53,10 +57,9 @@ async def open_authenticated_connection(
 
     It is for the most requested reads, where an ORM session and nested dependencies are measurable.
     """
-    if credentials is None:
-        raise SessionExpiredError
+    token = require_token(credentials)
     async with request.app.state.autocommit_engine.connect() as connection:
-        await authenticate_token(connection, request.app.state.settings, credentials.credentials)
+        await authenticate_token(connection, request.app.state.settings, token)
         yield connection
 
 
