@@ -8,14 +8,13 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { toLocalDate, toTimeOfDay } from '@/lib/dates/date-key';
+import { parseTimeOfDay, toTimeOfDay } from '@/lib/dates/date-key';
 import type { PickerProps } from '@/lib/services/pickers';
 
 const MINUTE_STEP = 15;
-const DATE_WITHOUT_CLOCK_CHANGE = '2023-01-15';
 
 function addMinutesToTime(time: string, minuteCount: number): string {
-  return toTimeOfDay(addMinutes(toLocalDate(DATE_WITHOUT_CLOCK_CHANGE, time), minuteCount));
+  return toTimeOfDay(addMinutes(parseTimeOfDay(time), minuteCount));
 }
 
 function TimeStepRow({

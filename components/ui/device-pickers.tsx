@@ -7,11 +7,8 @@ import { IconTile } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
-import { formatDateKey, toLocalDate, toTimeOfDay } from '@/lib/dates/date-key';
+import { formatDateKey, parseTimeOfDay, toLocalDate, toTimeOfDay } from '@/lib/dates/date-key';
 import type { PickerProps, Pickers } from '@/lib/services/pickers';
-
-// No time zone changes its offset on this date, so every time of day exists on it.
-const TIME_REFERENCE_DATE = '2023-01-15';
 
 type Props = {
   mode: 'date' | 'time';
@@ -70,7 +67,7 @@ function TimePicker({ label, value, onChange }: PickerProps): ReactNode {
       mode="time"
       label={label}
       formattedValue={formatTime(value)}
-      value={toLocalDate(TIME_REFERENCE_DATE, value)}
+      value={parseTimeOfDay(value)}
       onChange={(date) => onChange(toTimeOfDay(date))}
     />
   );

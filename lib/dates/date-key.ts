@@ -4,6 +4,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 
+// No time zone changes its offset on this date, so every time of day exists on it.
+const TIME_REFERENCE_DATE = '2023-01-15';
+
 /** A calendar day on the device, as YYYY-MM-DD. Keys sort and compare as strings. */
 export type DateKey = string;
 
@@ -18,6 +21,11 @@ export function toTimeOfDay(date: Date): string {
 /** Returns the instant of `time` ("HH:mm") on `date` in the device's time zone. */
 export function toLocalDate(date: DateKey, time = '12:00'): Date {
   return new Date(`${date}T${time}:00`);
+}
+
+/** The inverse of `toTimeOfDay`. Only the result's time is meaningful. */
+export function parseTimeOfDay(time: string): Date {
+  return toLocalDate(TIME_REFERENCE_DATE, time);
 }
 
 export function getToday(): DateKey {
