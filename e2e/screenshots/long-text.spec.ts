@@ -37,8 +37,7 @@ test('Board and Plan', async ({ page, t, openTab, captureScreen }) => {
   await captureScreen('long-text-confirmation');
 });
 
-test('player', async ({ page, t, viewport, captureScreen }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+test('player', async ({ page, t, viewport, pressButton, captureScreen }) => {
   await pressButton(t('plan.play', { title: LONG_TITLE }));
   if (viewport!.width > viewport!.height) await pressButton(t('player.exitFullScreen'));
   await expectPlaybackToAdvance(page);

@@ -16,8 +16,7 @@ function playTodaysClass(page: Page, t: TFunction) {
   return page.getByRole('button', { name }).first().click();
 }
 
-test('class', async ({ page, t, viewport, signIn, captureScreen }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+test('class', async ({ page, t, viewport, signIn, pressButton, captureScreen }) => {
   await signIn({ scenario: 'weekFour' });
   await playTodaysClass(page, t);
   if (viewport!.width > viewport!.height) await pressButton(t('player.exitFullScreen'));
@@ -36,8 +35,7 @@ test('class', async ({ page, t, viewport, signIn, captureScreen }) => {
   await captureScreen('player-complete');
 });
 
-test('full screen', async ({ page, t, viewport, signIn, captureScreen }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+test('full screen', async ({ page, t, viewport, signIn, pressButton, captureScreen }) => {
   const [shortSide, longSide] = [viewport!.width, viewport!.height].sort((a, b) => a - b);
   await page.setViewportSize({ width: shortSide!, height: longSide! });
   await signIn();

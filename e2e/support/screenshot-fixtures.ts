@@ -4,6 +4,8 @@ import { auditScreen } from '@/e2e/support/screen-audit';
 type Fixtures = {
   /** Saves screenshots/<variant>/<name>.png, and fails on any finding of `auditScreen`. */
   captureScreen: (name: string) => Promise<void>;
+  /** Presses the button whose name is exactly `name`. */
+  pressButton: (name: string) => Promise<void>;
   /** Set this for content that moves without a scroll view, such as a swiped row. */
   allowsClippedText: boolean;
 };
@@ -22,6 +24,8 @@ function areVisibleImagesLoaded() {
 
 export const test = base.extend<Fixtures>({
   allowsClippedText: [false, { option: true }],
+  pressButton: async ({ page }, provide) =>
+    provide((name) => page.getByRole('button', { name, exact: true }).click()),
   captureScreen: async ({ page, context, viewport, allowsClippedText }, provide, testInfo) => {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
