@@ -28,7 +28,7 @@ it.each([
     'google',
     'https://play.google.com/store/account/subscriptions?sku=app.ritma.quarterly&package=app.ritma',
   ],
-])('opens the subscription page of the %s store that bills the', async (store, expectedUrl) => {
+])('opens the subscription page of the %s store', async (store, expectedUrl) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderMembership({ store });
   await pressControl('link', /Manage in/);

@@ -61,7 +61,7 @@ describe('buying the monthly term', () => {
   });
 });
 
-it('does not charge the user if the user has subscribed on another device', async () => {
+it('does not charge a user who has subscribed on another device', async () => {
   await renderPaywall();
   apiMock.onGet('/entitlement').reply(200, buildEntitlement({ store: 'google' }));
   await pressButton('Start my 7 days free');

@@ -43,7 +43,7 @@ it('links to the shopping list once the recipe is on it', async () => {
   expect(screen.getByRole('button', { name: 'View shopping list' })).toBeOnTheScreen();
 });
 
-it('unchecks the ingredients when the user adds a recipe that the user has shopped for', async () => {
+it('unchecks the ingredients when a recipe is added again', async () => {
   const { account, getMemberData } = await renderRecipe();
   await pressButton('Add to shopping list');
   const ids = getMemberData().shoppingItems.map(({ id }) => id);

@@ -78,7 +78,7 @@ describe('signing out', () => {
     expect(useConfirmation.getState().pending.message).toMatch('1 change hasn’t reached');
   });
 
-  it('keeps the user signed in if the user declines to lose unsent changes', async () => {
+  it('keeps the user signed in after declining to lose unsent changes', async () => {
     account.memberStore.setState({ outbox: [unsentOperation] });
     const signOut = requestSignOut(account, services);
     answerConfirmation(false);

@@ -31,6 +31,7 @@ it('stores an evening’s water under the local date', async () => {
 it('undoes a water tap', async () => {
   await renderHydration(500);
   await pressButton('Undo 250 ml');
+  expect(screen.getByText(/^250 ml/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^250 of 2,000 ml water/ })).toBeOnTheScreen();
 });
 
